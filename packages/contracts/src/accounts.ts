@@ -1,0 +1,37 @@
+import * as z from "zod";
+import { Id, Timestamp } from "./common";
+import { limits } from "./limits";
+import { EmailAddress, fitsLength, freeText, line } from "./text";
+
+export const NewPassword = freeText("A password", limits.passwordMax).refine(
+  (value) => !fitsLength(value, limits.passwordMin - 1),
+  `Use at least ${limits.passwordMin} characters`,
+);
+
+export const KnownPassword = freeText("A password", limits.passwordMax).min(1, "Enter your password");
+
+const sessionOptions = {
+  cookie: z.boolean().optional().describe("Keep the refresh token in an HttpOnly cookie instead of returning it"),
+  deviceName: line("The device name", 80).optional(),
+};
+
+export const SignUpInput = z.object({ email: EmailAddress, password: NewPassword, ...sessionOptions });
+export type SignUpInput = z.infer<typeof SignUpInput>;
+
+export const SignInInput = z.object({ email: EmailAddress, password: KnownPassword, ...sessionOptions });
+export type SignInInput = z.infer<typeof SignInInput>;
+
+export const RefreshInput = z.object({
+  refreshToken: z.string().max(200).optional().describe("Without it, the cookie is used"),
+});
+
+export const User = z.object({ id: Id, authUid: Id, email: z.string(), createdAt: Timestamp });
+export type User = z.infer<typeof User>;
+
+export const Tokens = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional().describe("Absent when the cookie holds it"),
+  expiresIn: z.number().describe("Seconds for which the access token is good"),
+  user: User,
+});
+export type Tokens = z.infer<typeof Tokens>;

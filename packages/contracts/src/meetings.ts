@@ -1,0 +1,2 @@
+export const meetingServerEvents = [] as const;
+export const meetingClientEvents = [] as const;
