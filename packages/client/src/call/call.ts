@@ -1,0 +1,164 @@
+import type { ClientSignal, MediaSource, PeerState, ServerSignal, VisibleTile } from "@partners/contracts/media";
+import type { CallPlatform, CallTrack } from "./platform";
+import type { LocalTracks } from "./publisher";
+import { Session } from "./session";
+import { type CallSnapshot, describePeers, reuse } from "./snapshot";
+
+/** How long a session may stay in a state before it is replaced. */
+const patienceMs = { connecting: 10_000, interrupted: 1000 };
+
+export interface CallOptions<Track extends CallTrack, Stream> {
+  platform: CallPlatform<Track, Stream>;
+  /** May drop signals while the socket is down: the engine's next welcome puts things right. */
+  send: (signal: ClientSignal) => void;
+  /** The host muted you. The call has let go of the microphone track. */
+  onMuted?: () => void;
+  /** A step failed. The call rebuilds by itself. */
+  onError?: (error: unknown) => void;
+}
+
+/** A person's media in one meeting. It never stops a track: whoever captured one does. */
+export class Call<Track extends CallTrack, Stream> {
+  private readonly options: CallOptions<Track, Stream>;
+  private readonly listeners = new Set<() => void>();
+  private readonly tracks: LocalTracks<Track> = { microphone: null, camera: null, screen: null };
+  private session: Session<Track, Stream> | undefined;
+  private sessionId: string | undefined;
+  private tiles: VisibleTile[] = [];
+  private peers: PeerState[] = [];
+  private speaker: string | null = null;
+  private demand = { video: true, topLayer: 0 };
+  private watchdog: { health: string; timer?: ReturnType<typeof setTimeout> } | undefined;
+  private closed = false;
+  private snapshot: CallSnapshot<Stream> = {
+    status: "connecting",
+    videoAllowed: true,
+    peers: {},
+    voices: [],
+    speaker: null,
+  };
+
+  constructor(options: CallOptions<Track, Stream>) {
+    this.options = options;
+  }
+
+  readonly getSnapshot = (): CallSnapshot<Stream> => this.snapshot;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Starts, replaces or (with null) stops what you send, at any time. */
+  setTrack(source: MediaSource, track: Track | null): void {
+    this.tracks[source] = track;
+    this.sendTracks();
+    this.announceSending();
+  }
+
+  /** The tiles on screen, in device pixels. Only these carry video. */
+  setView(tiles: VisibleTile[]): void {
+    if (JSON.stringify(tiles) === JSON.stringify(this.tiles)) return;
+    this.tiles = tiles;
+    if (this.session) this.options.send({ kind: "view", tiles });
+  }
+
+  /** Replaces both connections. Call it when the device changes network, which is sooner than they would notice. */
+  rebuild(): void {
+    if (this.closed || !this.sessionId) return;
+    this.endSession();
+    this.options.send({ kind: "restart", session: this.sessionId });
+    this.refresh();
+  }
+
+  receive(signal: ServerSignal): void {
+    if (this.closed) return;
+    const session = "session" in signal && signal.session === this.session?.id ? this.session : undefined;
+    switch (signal.kind) {
+      case "welcome":
+        this.welcome(signal);
+        break;
+      case "answer":
+        return session?.takeAnswer(signal.sdp);
+      case "offer":
+        return session?.takeOffer(signal.sdp);
+      case "sections":
+        return session?.takeSections(signal.sections);
+      case "peers":
+        this.peers = signal.peers;
+        break;
+      case "speaker":
+        this.speaker = signal.peerId;
+        break;
+      case "demand":
+        this.demand = signal;
+        this.sendTracks();
+        break;
+      case "muted":
+        this.setTrack("microphone", null);
+        this.options.onMuted?.();
+        break;
+    }
+    this.refresh();
+  }
+
+  close(): void {
+    this.closed = true;
+    this.peers = [];
+    this.endSession();
+    this.refresh();
+  }
+
+  private welcome({ session: id, resumed, iceServers }: Extract<ServerSignal, { kind: "welcome" }>): void {
+    this.sessionId = id;
+    if (resumed && (this.session?.id !== id || this.session.health !== "connected")) return this.rebuild();
+    if (!resumed) {
+      const { platform, send, onError = () => {} } = this.options;
+      this.endSession();
+      this.session = new Session({ id, iceServers, platform, send, onError, onChange: () => this.refresh() });
+      this.sendTracks();
+    }
+    this.announceSending();
+    this.options.send({ kind: "view", tiles: this.tiles });
+  }
+
+  private endSession(): void {
+    this.session?.close();
+    this.session = undefined;
+    clearTimeout(this.watchdog?.timer);
+    this.watchdog = undefined;
+  }
+
+  private sendTracks(): void {
+    const { video, topLayer } = this.demand;
+    this.session?.sendTracks({ ...this.tracks, camera: video ? this.tracks.camera : null }, topLayer);
+  }
+
+  private announceSending(): void {
+    if (!this.session) return;
+    const { microphone, camera, screen } = this.tracks;
+    this.options.send({ kind: "sending", sending: { microphone: !!microphone, camera: !!camera, screen: !!screen } });
+  }
+
+  private refresh(): void {
+    const health = this.session?.health ?? "connecting";
+    if (!this.closed && this.watchdog?.health !== health) {
+      clearTimeout(this.watchdog?.timer);
+      const timer = health === "connected" ? undefined : setTimeout(() => this.rebuild(), patienceMs[health]);
+      this.watchdog = { health, timer };
+    }
+
+    const previous = this.snapshot;
+    const streams = this.session?.remoteStreams ?? [];
+    const waiting = previous.status === "connecting" ? "connecting" : "reconnecting";
+    const voices = streams.filter(({ source }) => source === "microphone").map(({ stream }) => stream);
+    this.snapshot = reuse(previous, {
+      status: this.closed ? "closed" : health === "connected" ? "connected" : waiting,
+      videoAllowed: this.demand.video,
+      peers: describePeers(this.peers, streams, previous.peers),
+      voices: reuse(previous.voices, voices),
+      speaker: this.speaker,
+    });
+    if (this.snapshot !== previous) for (const listener of this.listeners) listener();
+  }
+}

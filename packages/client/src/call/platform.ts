@@ -1,0 +1,48 @@
+import type { IceServer } from "@partners/contracts/media";
+
+export interface CallTrack {
+  readonly kind: string;
+  getSettings(): { width?: number; height?: number };
+}
+
+export interface Encoding {
+  rid?: string;
+  active?: boolean;
+  maxBitrate?: number;
+  maxFramerate?: number;
+  scaleResolutionDownBy?: number;
+}
+
+export interface Sender<Track> {
+  replaceTrack(track: Track | null): Promise<void>;
+  getParameters(): { encodings: { active?: boolean; scaleResolutionDownBy?: number | null }[] };
+  setParameters(parameters: ReturnType<this["getParameters"]>): Promise<void>;
+}
+
+interface Transceiver<Track> {
+  readonly mid: string | null;
+  readonly sender: Sender<Track>;
+  readonly receiver: { readonly track: Track | null };
+}
+
+/** The part of RTCPeerConnection that browsers and react-native-webrtc have in common. */
+export interface Connection<Track> {
+  readonly connectionState: string;
+  readonly localDescription: { readonly sdp: string } | null;
+  onconnectionstatechange: unknown;
+  addTransceiver(
+    kind: "audio" | "video",
+    init: { direction: "sendonly"; sendEncodings?: Encoding[] },
+  ): Transceiver<Track>;
+  getTransceivers(): Transceiver<Track>[];
+  setLocalDescription(): Promise<unknown>;
+  setRemoteDescription(description: { type: "offer" | "answer"; sdp: string }): Promise<unknown>;
+  close(): unknown;
+}
+
+export interface CallPlatform<Track extends CallTrack, Stream> {
+  createConnection(configuration: { iceServers: IceServer[]; bundlePolicy: "max-bundle" }): Connection<Track>;
+  createStream(track: Track): Stream;
+  /** react-native-webrtc holds a native stream until `release(false)`. */
+  releaseStream?(stream: Stream): void;
+}
