@@ -21,7 +21,9 @@ function versionedFolders(parent: string, prefix: string): string[] {
     .map((name) => join(parent, name, "bin"));
 }
 
-export const programs = {
+export type ProgramName = "postgres" | "chromium" | "janus" | "coturn" | "iproute" | "nftables" | "seaweedfs" | "caddy";
+
+export const programs: Record<ProgramName, Program> = {
   postgres: {
     title: "PostgreSQL",
     commands: ["postgres"],
@@ -45,9 +47,7 @@ export const programs = {
   nftables: { title: "nftables", commands: ["nft"], folders: () => ["/usr/sbin"], packages: { apt: "nftables" } },
   seaweedfs: { title: "SeaweedFS", commands: ["weed"], packages: { brew: "seaweedfs", conda: "seaweedfs" } },
   caddy: { title: "Caddy", commands: ["caddy"], packages: { apt: "caddy", brew: "caddy", conda: "caddy" } },
-} satisfies Record<string, Program>;
-
-export type ProgramName = keyof typeof programs;
+};
 
 /** Where a conda-forge build goes. Root's home is closed to the user that PostgreSQL runs as. */
 export function condaPrefix(name: ProgramName): string {
@@ -65,7 +65,7 @@ function isExecutable(path: string): boolean {
 
 /** Every installed copy of a program, the preferred one first. */
 export function findCopies(name: ProgramName): string[] {
-  const program: Program = programs[name];
+  const program = programs[name];
   const folders = [
     ...(process.env.PATH ?? "").split(delimiter).filter(Boolean),
     ...(program.folders?.() ?? []),
