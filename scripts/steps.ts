@@ -1,10 +1,10 @@
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { availableParallelism, tmpdir } from "node:os";
 import { join } from "node:path";
-import { openPrivateCluster } from "@partners/api/db/private-cluster";
-import type { ProgramName } from "@partners/api/system/programs";
-import { SetupError } from "@partners/api/system/setup-error";
-import { ensureProgram } from "@partners/cli/install-program";
+import { openPrivateCluster } from "../apps/api/src/db/private-cluster";
+import type { ProgramName } from "../apps/api/src/system/programs";
+import { SetupError } from "../apps/api/src/system/setup-error";
+import { ensureProgram } from "../apps/cli/src/install-program";
 import { root } from "./checkout";
 
 export interface Step {
