@@ -1,0 +1,64 @@
+import { availableParallelism } from "node:os";
+import { fileURLToPath } from "node:url";
+import type { MediaSettings } from "../engine";
+import type { Command, Forwarder, ForwarderEvents, Report } from "../forwarder";
+import type { PoolPlan } from "../pool";
+import { PortLeases, type SessionNetwork } from "./network";
+
+/** A process costs about as much memory as this many people do, so small meetings share one. */
+const PEOPLE_PER_PROCESS = 12;
+
+export type WorkerCommand = Exclude<Command, { type: "open" }> | { type: "open"; session: string; network: SessionNetwork };
+
+export function embeddedPlan(settings: MediaSettings): PoolPlan {
+  const leases = new PortLeases(settings);
+  const length = settings.processes ?? availableParallelism();
+  return {
+    starters: Array.from({ length }, () => (events: ForwarderEvents) => startProcess(leases, events)),
+    fillTo: PEOPLE_PER_PROCESS,
+  };
+}
+
+function startProcess(leases: PortLeases, { onReport, onLost }: ForwarderEvents): Forwarder {
+  const sessions = new Set<string>();
+  const child = Bun.spawn([process.execPath, fileURLToPath(new URL("worker.ts", import.meta.url))], {
+    // It parses packets from the network, and so is given none of the server's secrets.
+    env: {},
+    cwd: import.meta.dirname,
+    stdio: ["ignore", "inherit", "inherit"],
+    serialization: "json",
+    ipc: (report: Report) => onReport(report),
+    onExit(_child, code, signal) {
+      for (const session of sessions) leases.release(session);
+      onLost(`The media process ended with ${signal ?? code}`);
+    },
+  });
+
+  function post(command: WorkerCommand): void {
+    try {
+      child.send(command);
+    } catch {
+      // The process is gone, and `onExit` is about to say so.
+    }
+  }
+
+  return {
+    processId: child.pid,
+    send(command) {
+      const { session } = command;
+      if (command.type === "close" && sessions.delete(session)) leases.release(session);
+      if (command.type !== "open") return post(command);
+      const network = leases.take(session);
+      if (!network) {
+        const reason = "Every port of the media port range is in use";
+        return queueMicrotask(() => onReport({ type: "failure", session, reason }));
+      }
+      sessions.add(session);
+      post({ type: "open", session, network });
+    },
+    async close() {
+      child.kill("SIGKILL");
+      await child.exited;
+    },
+  };
+}
