@@ -19,12 +19,6 @@ export interface Sender<Track> {
   setParameters(parameters: ReturnType<this["getParameters"]>): Promise<void>;
 }
 
-interface Transceiver<Track> {
-  readonly mid: string | null;
-  readonly sender: Sender<Track>;
-  readonly receiver: { readonly track: Track | null };
-}
-
 /** The part of RTCPeerConnection that browsers and react-native-webrtc have in common. */
 export interface Connection<Track> {
   readonly connectionState: string;
@@ -33,8 +27,8 @@ export interface Connection<Track> {
   addTransceiver(
     kind: "audio" | "video",
     init: { direction: "sendonly"; sendEncodings?: Encoding[] },
-  ): Transceiver<Track>;
-  getTransceivers(): Transceiver<Track>[];
+  ): { readonly sender: Sender<Track> };
+  getTransceivers(): { readonly mid: string | null; readonly receiver: { readonly track: Track | null } }[];
   setLocalDescription(): Promise<unknown>;
   setRemoteDescription(description: { type: "offer" | "answer"; sdp: string }): Promise<unknown>;
   close(): unknown;

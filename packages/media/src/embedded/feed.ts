@@ -27,7 +27,10 @@ export class Feed {
     this.receiver = receiver;
     const video = receiver.kind === "video";
     for (const track of receiver.tracks) {
-      const index = Math.max(0, cameraLayers.findIndex(({ rid }) => rid === track.rid));
+      const index = Math.max(
+        0,
+        cameraLayers.findIndex(({ rid }) => rid === track.rid),
+      );
       track.onReceiveRtp.subscribe((packet) => {
         const now = performance.now();
         const vp8 = video ? readVp8(packet.payload) : undefined;

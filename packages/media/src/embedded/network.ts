@@ -1,7 +1,7 @@
 import { networkInterfaces } from "node:os";
 import type { MediaSettings } from "../engine";
 
-const ANY_ADDRESS = "0.0.0.0";
+export const ANY_ADDRESS = "0.0.0.0";
 
 /** Where one connection listens, and the addresses that its client is told to dial. */
 export interface Endpoint {

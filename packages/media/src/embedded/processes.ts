@@ -8,7 +8,9 @@ import { PortLeases, type SessionNetwork } from "./network";
 /** A process costs about as much memory as this many people do, so small meetings share one. */
 const PEOPLE_PER_PROCESS = 12;
 
-export type WorkerCommand = Exclude<Command, { type: "open" }> | { type: "open"; session: string; network: SessionNetwork };
+export type WorkerCommand =
+  | Exclude<Command, { type: "open" }>
+  | { type: "open"; session: string; network: SessionNetwork };
 
 export function embeddedPlan(settings: MediaSettings): PoolPlan {
   const leases = new PortLeases(settings);

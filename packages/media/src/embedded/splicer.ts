@@ -62,7 +62,10 @@ export class Splicer {
     }
     const copy = vp8 ? Buffer.from(payload) : payload;
     if (vp8?.pictureIdAt) {
-      copy.writeUInt16BE(0x8000 | this.pictureId.map(payload.readUInt16BE(vp8.pictureIdAt) & 0x7fff, newest), vp8.pictureIdAt);
+      copy.writeUInt16BE(
+        0x8000 | this.pictureId.map(payload.readUInt16BE(vp8.pictureIdAt) & 0x7fff, newest),
+        vp8.pictureIdAt,
+      );
     }
     if (vp8?.baseIndexAt) copy[vp8.baseIndexAt] = this.baseIndex.map(payload.readUInt8(vp8.baseIndexAt), newest);
     const rewritten = new RtpHeader({

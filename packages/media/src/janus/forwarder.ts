@@ -85,17 +85,25 @@ class JanusForwarder implements Forwarder {
     this.rooms.set(roomId, room);
     const report = (finding: Finding): void => {
       this.events.onReport({ ...finding, session: id });
-      if (finding.type === "connection") for (const { subscription } of this.sessionsIn(roomId)) subscription.reconcile();
+      if (finding.type === "connection")
+        for (const { subscription } of this.sessionsIn(roomId)) subscription.reconcile();
     };
     this.sessions.set(id, {
       roomId,
       publication: new Publication(this.gateway, room, report),
-      subscription: new Subscription(this.gateway, room, ({ from, source }) => this.sessions.get(from)?.publication.sourceOf(source), report),
+      subscription: new Subscription(
+        this.gateway,
+        room,
+        ({ from, source }) => this.sessions.get(from)?.publication.sourceOf(source),
+        report,
+      ),
     });
   }
 
   private async createRoom(): Promise<JanusId | undefined> {
-    const { plugindata } = await (await this.control).request({ request: "create", secret: this.roomSecret, ...roomOptions });
+    const { plugindata } = await (
+      await this.control
+    ).request({ request: "create", secret: this.roomSecret, ...roomOptions });
     return plugindata?.data.room;
   }
 
@@ -103,7 +111,8 @@ class JanusForwarder implements Forwarder {
     const emptied = this.sessionsIn(roomId).length === 0 ? this.rooms.get(roomId) : undefined;
     if (emptied) this.rooms.delete(roomId);
     await Promise.all([publication.close(), subscription.close()]);
-    if (emptied) await (await this.control).request({ request: "destroy", room: await emptied, secret: this.roomSecret });
+    if (emptied)
+      await (await this.control).request({ request: "destroy", room: await emptied, secret: this.roomSecret });
   }
 
   private sessionsIn(roomId: string): Session[] {

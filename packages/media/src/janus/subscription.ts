@@ -59,13 +59,15 @@ export class Subscription {
   }
 
   private step(work: () => Promise<void>): void {
-    this.steps = this.steps.then(() => (this.closed ? undefined : work())).catch((error: unknown) => this.report(failure(error)));
+    this.steps = this.steps
+      .then(() => (this.closed ? undefined : work()))
+      .catch((error: unknown) => this.report(failure(error)));
   }
 
   private async negotiate(): Promise<void> {
     // Janus drops a departed publisher's streams by itself, and reuses their sections.
     for (const [key, { route }] of this.held) if (!this.sourceOf(route)) this.held.delete(key);
-    const added = [...this.routes].flatMap(([key, route]) => {
+    const added = [...this.routes].flatMap(([key, route]): Held | [] => {
       const source = this.held.has(key) ? undefined : this.sourceOf(route);
       return source ? { ...source, route } : [];
     });
@@ -74,7 +76,9 @@ export class Subscription {
     const streams = added.map(({ feed, mid }) => ({ feed, mid }));
     const { jsep, plugindata } = await this.subscribe(streams);
     for (const held of added) {
-      held.section = plugindata?.data.streams?.find(({ feed_id, feed_mid }) => feed_id === held.feed && feed_mid === held.mid)?.mid;
+      held.section = plugindata?.data.streams?.find(
+        ({ feed_id, feed_mid }) => feed_id === held.feed && feed_mid === held.mid,
+      )?.mid;
     }
     if (!jsep) return;
     this.awaitingAnswer = true;
@@ -88,7 +92,13 @@ export class Subscription {
     this.handle = await this.gateway.attach(({ janus }) => {
       if (janus === "slowlink") this.report({ type: "loss", direction: "receiving" });
     });
-    return this.handle.request({ request: "join", ptype: "subscriber", room: await this.room, autoupdate: false, streams });
+    return this.handle.request({
+      request: "join",
+      ptype: "subscriber",
+      room: await this.room,
+      autoupdate: false,
+      streams,
+    });
   }
 
   private async configure(): Promise<void> {
@@ -98,8 +108,10 @@ export class Subscription {
       const { section: mid, route } = held;
       if (mid === undefined || !this.sourceOf(route)) continue;
       const layer = this.routes.get(key)?.layer ?? null;
-      if (this.routes.has(key) || route.source === "microphone") sections.push({ mid, peerId: route.peerId, source: route.source });
-      if (layer !== held.applied) streams.push({ mid, send: layer !== null, ...(route.source === "camera" && { substream: layer ?? 0 }) });
+      if (this.routes.has(key) || route.source === "microphone")
+        sections.push({ mid, peerId: route.peerId, source: route.source });
+      if (layer !== held.applied)
+        streams.push({ mid, send: layer !== null, ...(route.source === "camera" && { substream: layer ?? 0 }) });
       held.applied = layer;
     }
     this.report({ type: "sections", sections });

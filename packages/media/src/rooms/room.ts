@@ -8,6 +8,7 @@ import { routesFor, topLayerOf } from "./routes";
 import { Voices } from "./voices";
 
 const RESTART_INTERVAL_MS = 1000;
+const AFTER_FAILURE_MS = 3000;
 const RECOVERY_CHECK_MS = 1000;
 
 export interface RoomParts {
@@ -90,7 +91,7 @@ export class Room {
       case "failure":
         this.parts.log.warn({ roomId: this.id, reason: report.reason }, "A media session failed");
         this.setConnected(peer, false);
-        return this.restart(peer, RESTART_INTERVAL_MS);
+        return this.restart(peer, AFTER_FAILURE_MS);
     }
   }
 
@@ -195,8 +196,15 @@ export class Room {
       this.parts.command({ type: "routes", session: viewer.session, routes });
     }
 
-    const routesOf = Map.groupBy(peers.flatMap(({ routes }) => routes), ({ peerId }) => peerId);
-    const states = peers.map((peer) => ({ peerId: peer.id, ...peer.forwarded, poorConnection: peer.quality.isPoor(now) }));
+    const routesOf = Map.groupBy(
+      peers.flatMap(({ routes }) => routes),
+      ({ peerId }) => peerId,
+    );
+    const states = peers.map((peer) => ({
+      peerId: peer.id,
+      ...peer.forwarded,
+      poorConnection: peer.quality.isPoor(now),
+    }));
     for (const peer of peers) {
       this.tell(peer, { kind: "demand", video: peer.video, topLayer: topLayerOf(routesOf.get(peer.id) ?? []) });
       this.tell(peer, { kind: "peers", peers: states });
