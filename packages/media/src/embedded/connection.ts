@@ -1,3 +1,4 @@
+// oxlint-disable react/rules-of-hooks -- werift's use… functions build codec descriptions, and are not hooks.
 import { isIPv4, isIPv6 } from "node:net";
 import {
   RTCPeerConnection,
