@@ -1,0 +1,1 @@
+export const haptics = { send: (): void => undefined, longPress: (): void => undefined };

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "../platform/keyboard";
+import { space, themedStyles } from "../theme";
+import { Header, type HeaderProps } from "./Header";
+import { Column } from "./layout";
+
+interface Props extends HeaderProps {
+  /** `fill` for a list or a chat, `scroll` for full-width rows, `form` for padded and spaced content. */
+  layout?: "fill" | "scroll" | "form";
+  /** Stays above the keyboard and the home bar, such as the main button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ layout = "fill", footer, children, ...header }: Props): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Boolean(footer)}
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      <Header {...header} />
+      {layout === "fill" ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          enabled={!footer}
+          bottomOffset={space.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: (footer ? 0 : bottom) + space.lg }}
+        >
+          <Column style={[styles.grow, layout === "form" && styles.form]}>{children}</Column>
+        </KeyboardAwareScrollView>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+          <Column style={styles.footerContent}>{footer}</Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  form: { padding: space.lg, gap: space.lg },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: { paddingHorizontal: space.lg, gap: space.sm },
+}));

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { radius, space, themedStyles, useColors } from "../theme";
+import { tones } from "./Banner";
+import { formatCount } from "./format";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** An unread count. Nothing shows for zero. */
+export function Badge({ count, quiet }: { count: number; quiet?: boolean }): ReactElement | null {
+  const styles = useStyles();
+  if (count <= 0) return null;
+  return (
+    <View role="img" aria-label={`${count} unread`} style={[styles.badge, quiet && styles.quietBadge]}>
+      <Text variant="meta" bold color={quiet ? "secondary" : "onFill"}>
+        {formatCount(count)}
+      </Text>
+    </View>
+  );
+}
+
+interface CapsuleProps {
+  label: string;
+  tone?: keyof typeof tones;
+  icon?: IconName;
+}
+
+/** A small label that is not tapped: a team, a state. */
+export function Capsule({ label, tone = "neutral", icon }: CapsuleProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { fill, text } = tones[tone];
+  return (
+    <Row gap="xs" style={[styles.capsule, { backgroundColor: colors[fill] }]}>
+      {icon ? <Icon name={icon} size={12} color={text} /> : null}
+      <Text variant="meta" color={text} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  role?: "radio" | "checkbox";
+}
+
+/** One of a few choices. */
+export function Chip({ label, selected, onPress, role = "radio" }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      hitSlop={4}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selectedChip]}
+    >
+      <Text variant="secondary" color={selected ? "accentText" : "secondary"} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  badge: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radius.card,
+    alignItems: "center",
+    backgroundColor: colors.danger,
+  },
+  quietBadge: { backgroundColor: colors.border },
+  capsule: { flexShrink: 1, maxWidth: 200, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6 },
+  label: { flexShrink: 1, fontWeight: "600" },
+  chip: {
+    minHeight: 36,
+    maxWidth: 240,
+    justifyContent: "center",
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedChip: { backgroundColor: colors.selected, borderColor: colors.accentText },
+}));

@@ -1,0 +1,129 @@
+import type { ReactElement, ReactNode } from "react";
+import { type PressableProps, StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
+import { space, useColors } from "../theme";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface RowProps extends Pick<PressableProps, "role" | "aria-label" | "aria-checked" | "disabled" | "onLongPress"> {
+  title: string;
+  subtitle?: ReactNode;
+  /** Beside the title, such as a team's capsule. */
+  tag?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  chevron?: boolean;
+  unread?: boolean;
+  danger?: boolean;
+  /** How many lines the title and the subtitle may each take. */
+  lines?: number;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tag,
+  icon,
+  leading,
+  trailing,
+  chevron,
+  unread,
+  danger,
+  lines = 1,
+  onPress,
+  ...pressable
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} size={22} color={danger ? "errorText" : "muted"} /> : leading}
+      <View style={styles.texts}>
+        <Row>
+          <Text
+            variant="row"
+            bold={unread}
+            color={danger ? "errorText" : "text"}
+            numberOfLines={lines}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {tag}
+        </Row>
+        {subtitle && typeof subtitle === "string" ? (
+          <Text variant="secondary" color={unread ? "secondary" : "muted"} numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle || null
+        )}
+      </View>
+      {trailing}
+      {chevron ? <Icon name="chevron-right" size={18} /> : null}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      {...pressable}
+      onPress={() => void onPress()}
+      style={[styles.row, pressable.disabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface ToggleProps extends Pick<RowProps, "title" | "subtitle" | "icon" | "leading" | "lines"> {
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
+  const colors = useColors();
+  const control = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      color={colors.accentText}
+    />
+  );
+  return <ListRow lines={3} {...row} trailing={control} />;
+}
+
+export function CheckboxRow({ value, onChange, ...row }: ToggleProps): ReactElement {
+  const mark = <Icon name={value ? "square-check" : "square"} size={24} color={value ? "accentText" : "muted"} />;
+  return <ListRow {...row} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} trailing={mark} />;
+}
+
+export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactElement {
+  return (
+    <Row style={styles.section}>
+      <Text role="heading" aria-level={2} variant="secondary" bold color="muted" style={styles.texts}>
+        {title}
+      </Text>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  title: { flexShrink: 1 },
+  disabled: { opacity: 0.5 },
+  section: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
+});

@@ -1,0 +1,74 @@
+import { messageOf, Refusal } from "@partners/client/errors";
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { radius, space, themedStyles, useColors } from "../theme";
+import type { Action } from "./Banner";
+import { Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface EmptyProps {
+  icon: IconName;
+  message: string;
+  title?: string;
+  action?: Action & { disabled?: boolean };
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, action, children }: EmptyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.tile}>
+        <Icon name={icon} size={28} />
+      </View>
+      {title ? (
+        <Text role="heading" aria-level={2} variant="header" center>
+          {title}
+        </Text>
+      ) : null}
+      <Text color="muted" center style={styles.message}>
+        {message}
+      </Text>
+      {action ? <Button small {...action} /> : null}
+      {children}
+    </View>
+  );
+}
+
+export function Loading(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label="Loading" color={colors.muted} />
+    </View>
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: Error | null; isPaused: boolean; refetch: () => unknown };
+  /** What to say when the server answers 404, even if a copy is cached. */
+  missing?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, cached data included, or else why there is none. */
+export function QueryView<Data>({ query, missing, children }: QueryViewProps<Data>): ReactNode {
+  const { data, error, isPaused, refetch } = query;
+  if (error instanceof Refusal && error.status === 404) {
+    return <EmptyState icon="lock" message={missing ?? "This is no longer available."} />;
+  }
+  if (data !== undefined) return children(data);
+  if (isPaused) return <EmptyState icon="wifi-off" message="This will load when you are back online." />;
+  if (!error) return <Loading />;
+  return (
+    <EmptyState icon="circle-alert" message={messageOf(error)} action={{ label: "Try again", onPress: refetch }} />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  state: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.md, padding: space.xxl },
+  tile: { padding: space.lg, borderRadius: radius.sheet, backgroundColor: colors.pressed },
+  message: { maxWidth: 320 },
+}));
