@@ -12,7 +12,8 @@ const roomOptions = {
   audiocodec: "opus",
   videocodec: "vp8",
   opus_fec: true,
-  opus_dtx: true,
+  // Janus counts packets to tell that talk has stopped, so silence must keep sending them.
+  opus_dtx: false,
   audiolevel_event: true,
   audio_active_packets: 10,
   audio_level_average: 60,

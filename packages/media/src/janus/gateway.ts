@@ -37,7 +37,7 @@ export type JanusMessage = z.infer<typeof Message>;
 
 /** An attachment to the VideoRoom plugin. */
 export interface Handle {
-  request(body: object, jsep?: { type: "offer" | "answer"; sdp: string }): Promise<JanusMessage>;
+  request(body: object, jsep?: { type: "offer" | "answer"; sdp: string; rid_order?: "lmh" }): Promise<JanusMessage>;
   detach(): Promise<unknown>;
 }
 

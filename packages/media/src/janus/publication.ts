@@ -40,7 +40,9 @@ export class Publication {
   async takeOffer(sdp: string): Promise<void> {
     await this.joined;
     this.mids = sdp.match(/(?<=^a=mid:)\S+/gm) ?? [];
-    const { jsep } = await (await this.handle).request({ request: "publish" }, { type: "offer", sdp });
+    const { jsep } = await (
+      await this.handle
+    ).request({ request: "publish" }, { type: "offer", sdp, rid_order: "lmh" });
     if (jsep) this.report({ type: "answer", sdp: jsep.sdp });
   }
 

@@ -60,8 +60,8 @@ export class Guest {
     return navigator.mediaDevices.getUserMedia({ video: { width: (lines * 16) / 9, height: lines, frameRate } });
   }
 
-  async turnOn(source: MediaSource, lines = this.options.lines): Promise<void> {
-    const stream = await Guest.capture(source, { ...this.options, lines });
+  async turnOn(source: MediaSource): Promise<void> {
+    const stream = await Guest.capture(source, this.options);
     this.call.setTrack(source, stream.getTracks()[0] ?? null);
   }
 

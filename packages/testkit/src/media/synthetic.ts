@@ -3,6 +3,7 @@ import type { CallTrack, Connection, Encoding } from "@partners/client/call/plat
 import { cameraLayers, type MediaSource, mediaSources, type ServerSignal } from "@partners/contracts/media";
 import * as werift from "werift";
 import { dial } from "./dial";
+import { isIsolated, MACHINE_ADDRESS } from "./namespace";
 import type { Seat } from "./stage";
 import { StreamMaker } from "./stream-maker";
 
@@ -47,11 +48,13 @@ export class Synthetic {
   }
 
   private connect(): Connection<CallTrack> {
+    // One id in every section, as browsers have it and Janus expects.
+    const mid = { ...werift.useSdesMid(), id: 1 };
     const peer = new werift.RTCPeerConnection({
       iceServers: [],
       iceUseDefaultStunServer: false,
       iceUseIpv6: false,
-      iceInterfaceAddresses: { udp4: "127.0.0.1" },
+      iceInterfaceAddresses: { udp4: isIsolated() ? MACHINE_ADDRESS : "127.0.0.1" },
       bundlePolicy: "max-bundle",
       bandwidthEstimator: false,
       codecs: {
@@ -59,8 +62,8 @@ export class Synthetic {
         video: [werift.useVP8({ rtcpFeedback: [werift.useNACK(), werift.usePLI()] })],
       },
       headerExtensions: {
-        audio: [werift.useSdesMid(), werift.useAudioLevelIndication()],
-        video: [werift.useSdesMid(), werift.useSdesRTPStreamId()],
+        audio: [mid, { ...werift.useAudioLevelIndication(), id: 2 }],
+        video: [mid, { ...werift.useSdesRTPStreamId(), id: 3 }],
       },
     });
     const makers: StreamMaker[] = [];
