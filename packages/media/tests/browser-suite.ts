@@ -6,7 +6,7 @@ import { until } from "@partners/testkit/media/until";
 import { hears, sees } from "./people";
 
 /** One meeting in Chromium, on any engine. `crash` kills the process that carries it. */
-export function browserSuite(settings: () => MediaSettings, crash: (stage: Stage) => void) {
+export function browserSuite(settings: () => MediaSettings, crash: (stage: Stage) => unknown) {
   describe("in Chromium", () => {
     const opened = new AsyncDisposableStack();
     let stage, ann, bob;

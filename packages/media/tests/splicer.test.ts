@@ -48,7 +48,7 @@ test("however pieces wrap, reorder and lose packets, the output numbers each onc
     const times = sent.toSorted((a, b) => a.sequenceNumber - b.sequenceNumber).map(({ timestamp }) => timestamp);
     expect(times).toEqual([...new Set(times)].toSorted((a, b) => a - b));
   });
-  fc.assert(property, { seed: 5 });
+  return fc.assert(property, { seed: 5 });
 });
 
 test("any bytes may arrive as VP8", () => {
@@ -58,5 +58,5 @@ test("any bytes may arrive as VP8", () => {
     splicer.cut(packet, readVp8(packet.payload), 0);
     expect(splicer.rewrite(packet, readVp8(packet.payload), 0).payload).toHaveLength(bytes.length);
   });
-  fc.assert(property, { seed: 5, numRuns: 2000 });
+  return fc.assert(property, { seed: 5, numRuns: 2000 });
 });

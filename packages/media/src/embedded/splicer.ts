@@ -19,6 +19,13 @@ class Counter {
   }
 }
 
+/** werift copies what it is given to send, which is wasted on a packet made for that one sender. */
+class OwnedPacket extends RtpPacket {
+  override clone(): RtpPacket {
+    return this;
+  }
+}
+
 function distance(from: number, to: number): number {
   return ((to - from) << 16) >> 16;
 }
@@ -75,6 +82,6 @@ export class Splicer {
       timestamp: this.timestamp.map(header.timestamp, newest && payload.length > 0),
       ...(payload.length === 0 && { padding: true, paddingSize: 1 }),
     });
-    return new RtpPacket(rewritten, copy);
+    return new OwnedPacket(rewritten, copy);
   }
 }

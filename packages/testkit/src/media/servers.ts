@@ -81,15 +81,24 @@ export function startCoturn(host: string, [first, last]: [number, number]): Prom
     (port) => `turn:${host}:${port}`,
     ({ folder, port, secret }) => [
       findProgram("coturn"),
-      ...["-n", "--no-tls", "--no-dtls", "--no-cli", "--allow-loopback-peers", "--realm=test", "--use-auth-secret"],
-      ...[`--static-auth-secret=${secret}`, `--listening-ip=${host}`, `--listening-port=${port}`, `--relay-ip=${host}`],
-      ...[
-        `--min-port=${first}`,
-        `--max-port=${last}`,
-        "--log-file=stdout",
-        `--pidfile=${folder}/pid`,
-        `--userdb=${folder}/users`,
-      ],
+      "-n",
+      "--no-tls",
+      "--no-dtls",
+      "--no-cli",
+      "--allow-loopback-peers",
+      "--realm=test",
+      "--use-auth-secret",
+      `--static-auth-secret=${secret}`,
+      `--listening-ip=${host}`,
+      `--listening-port=${port}`,
+      `--relay-ip=${host}`,
+
+      `--min-port=${first}`,
+      `--max-port=${last}`,
+      "--log-file=stdout",
+      `--pidfile=${folder}/pid`,
+      `--userdb=${folder}/users`,
+      ,
     ],
   );
 }

@@ -49,7 +49,7 @@ export class Synthetic {
 
   private connect(): Connection<CallTrack> {
     // One id in every section, as browsers have it and Janus expects.
-    const mid = { ...werift.useSdesMid(), id: 1 };
+    const mid = Object.assign(werift.useSdesMid(), { id: 1 });
     const peer = new werift.RTCPeerConnection({
       iceServers: [],
       iceUseDefaultStunServer: false,
@@ -62,8 +62,8 @@ export class Synthetic {
         video: [werift.useVP8({ rtcpFeedback: [werift.useNACK(), werift.usePLI()] })],
       },
       headerExtensions: {
-        audio: [mid, { ...werift.useAudioLevelIndication(), id: 2 }],
-        video: [mid, { ...werift.useSdesRTPStreamId(), id: 3 }],
+        audio: [mid, Object.assign(werift.useAudioLevelIndication(), { id: 2 })],
+        video: [mid, Object.assign(werift.useSdesRTPStreamId(), { id: 3 })],
       },
     });
     const makers: StreamMaker[] = [];
