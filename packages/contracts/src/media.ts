@@ -57,7 +57,13 @@ export const ClientSignal = z.discriminatedUnion("kind", [
 export type ClientSignal = z.infer<typeof ClientSignal>;
 
 export const ServerSignal = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("welcome"), session: Session, resumed: z.boolean(), iceServers: z.array(IceServer) }),
+  z.object({
+    kind: z.literal("welcome"),
+    session: Session,
+    peerId: Key,
+    resumed: z.boolean(),
+    iceServers: z.array(IceServer),
+  }),
   z.object({ kind: z.literal("answer"), session: Session, sdp: Sdp }),
   z.object({ kind: z.literal("offer"), session: Session, sdp: Sdp }),
   z.object({ kind: z.literal("sections"), session: Session, sections: z.array(Section) }),

@@ -24,6 +24,7 @@ export class Call<Track extends CallTrack, Stream> {
   private readonly tracks: LocalTracks<Track> = { microphone: null, camera: null, screen: null };
   private session: Session<Track, Stream> | undefined;
   private sessionId: string | undefined;
+  private ownId = "";
   private tiles: VisibleTile[] = [];
   private peers: PeerState[] = [];
   private speaker: string | null = null;
@@ -109,8 +110,9 @@ export class Call<Track extends CallTrack, Stream> {
     this.refresh();
   }
 
-  private welcome({ session: id, resumed, iceServers }: Extract<ServerSignal, { kind: "welcome" }>): void {
+  private welcome({ session: id, peerId, resumed, iceServers }: Extract<ServerSignal, { kind: "welcome" }>): void {
     this.sessionId = id;
+    this.ownId = peerId;
     if (resumed && (this.session?.id !== id || this.session.health !== "connected")) return this.rebuild();
     if (!resumed) {
       const { platform, send, onError = () => {} } = this.options;
@@ -147,6 +149,10 @@ export class Call<Track extends CallTrack, Stream> {
       const timer = health === "connected" ? undefined : setTimeout(() => this.rebuild(), patienceMs[health]);
       this.watchdog = { health, timer };
     }
+
+    this.session?.cushion((peerId) =>
+      this.peers.some((peer) => peer.poorConnection && [peerId, this.ownId].includes(peer.peerId)),
+    );
 
     const previous = this.snapshot;
     const streams = this.session?.remoteStreams ?? [];

@@ -19,6 +19,12 @@ export interface Sender<Track> {
   setParameters(parameters: ReturnType<this["getParameters"]>): Promise<void>;
 }
 
+interface Receiver<Track> {
+  readonly track: Track | null;
+  /** Browsers only. */
+  jitterBufferTarget?: number | null;
+}
+
 /** The part of RTCPeerConnection that browsers and react-native-webrtc have in common. */
 export interface Connection<Track> {
   readonly connectionState: string;
@@ -28,7 +34,7 @@ export interface Connection<Track> {
     kind: "audio" | "video",
     init: { direction: "sendonly"; sendEncodings?: Encoding[] },
   ): { readonly sender: Sender<Track> };
-  getTransceivers(): { readonly mid: string | null; readonly receiver: { readonly track: Track | null } }[];
+  getTransceivers(): { readonly mid: string | null; readonly receiver: Receiver<Track> }[];
   setLocalDescription(): Promise<unknown>;
   setRemoteDescription(description: { type: "offer" | "answer"; sdp: string }): Promise<unknown>;
   close(): unknown;

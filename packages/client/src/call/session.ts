@@ -2,6 +2,9 @@ import type { ClientSignal, IceServer, Section } from "@partners/contracts/media
 import type { CallPlatform, CallTrack, Connection } from "./platform";
 import { type LocalTracks, Publisher } from "./publisher";
 
+/** Time for a lost packet to be sent again before its frame is due. */
+const CUSHION_MS = 250;
+
 export interface RemoteStream<Stream> extends Section {
   stream: Stream;
 }
@@ -68,6 +71,15 @@ export class Session<Track extends CallTrack, Stream> {
   takeSections(sections: Section[]): void {
     this.sections = sections;
     this.step(async () => this.matchStreams());
+  }
+
+  /** Plays these peers a little later, which keeps their pictures and voices whole on a path that loses packets. */
+  cushion(isLossy: (peerId: string) => boolean): void {
+    for (const { mid, receiver } of this.subscribe?.getTransceivers() ?? []) {
+      const section = this.sections.find((candidate) => candidate.mid === mid);
+      const target = section && isLossy(section.peerId) ? CUSHION_MS : null;
+      if (receiver.jitterBufferTarget !== target) receiver.jitterBufferTarget = target;
+    }
   }
 
   close(): void {

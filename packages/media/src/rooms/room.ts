@@ -154,7 +154,13 @@ export class Room {
   }
 
   private welcome(peer: Peer, resumed: boolean): void {
-    this.send(peer, { kind: "welcome", session: peer.session, resumed, iceServers: this.parts.iceServers() });
+    this.send(peer, {
+      kind: "welcome",
+      session: peer.session,
+      peerId: peer.id,
+      resumed,
+      iceServers: this.parts.iceServers(),
+    });
     for (const signal of peer.told.values()) this.send(peer, signal);
     if (peer.mutedByHost) this.send(peer, { kind: "muted" });
   }

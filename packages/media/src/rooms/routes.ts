@@ -5,7 +5,7 @@ import type { Peer } from "./peer";
 /** A picture may be shown this much larger than it was sent before the next layer is worth its bytes. */
 const STRETCH = 1.5;
 /** What one viewer's cameras may add up to, in bits a second, unless all are at the smallest layer already. */
-const CAMERA_BUDGET = 2_500_000;
+const CAMERA_BUDGET = 3_500_000;
 
 function layerFor({ width, height }: VisibleTile): number {
   const fitting = cameraLayers.findIndex(({ side }) => side * STRETCH >= Math.min(width, height));

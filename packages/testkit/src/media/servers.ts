@@ -92,13 +92,11 @@ export function startCoturn(host: string, [first, last]: [number, number]): Prom
       `--listening-ip=${host}`,
       `--listening-port=${port}`,
       `--relay-ip=${host}`,
-
       `--min-port=${first}`,
       `--max-port=${last}`,
       "--log-file=stdout",
       `--pidfile=${folder}/pid`,
       `--userdb=${folder}/users`,
-      ,
     ],
   );
 }
