@@ -11,6 +11,7 @@ export const limits = {
   jobTitle: 60,
   photoBytes: 5 * MEBIBYTE,
   photoSide: 512,
+  imagePixels: 64_000_000,
   topicTitle: 120,
   topicBody: 10_000,
   replyBody: 5000,

@@ -1,0 +1,35 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import { authenticate } from "./accounts/access-tokens";
+import { limitBodiesExcept } from "./http/body-limits";
+import { answerError } from "./http/faults";
+import { notFound, Refusal } from "./http/refusal";
+import { router, type Routing } from "./http/router";
+import { routers } from "./routes";
+
+const OWN_BODY_LIMIT =
+  /^\/(uploads\/[^/]+|companies\/[^/]+\/card\/photo|host\/company\/logo|host\/invitations\/import)$/;
+const SOCKETS_PER_PERSON = 50;
+
+export function createApp(): OpenAPIHono<Routing> {
+  const app = router();
+  app.use(limitBodiesExcept(OWN_BODY_LIMIT));
+  for (const feature of routers) app.route("/", feature as OpenAPIHono<Routing>);
+
+  app.get("/ws", async (c) => {
+    const { userId, sessionId } = await authenticate(c.env, c.req.query("token"));
+    if (c.env.settings.RATE_LIMITS === "on" && c.env.hub.linksOf(userId).length >= SOCKETS_PER_PERSON) {
+      throw new Refusal(429, "rate_limited", `An account can hold at most ${SOCKETS_PER_PERSON} sockets`);
+    }
+    if (!c.env.upgrade(c.req.raw, { userId, sessionId })) throw new Refusal(426, "invalid", "This path is a WebSocket");
+    return c.body(null);
+  });
+
+  for (const scheme of ["accessToken", "companyKey", "operatorKey"]) {
+    app.openAPIRegistry.registerComponent("securitySchemes", scheme, { type: "http", scheme: "bearer" });
+  }
+  app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "Business Partner Messaging", version: "1" } });
+
+  app.notFound((c) => answerError(notFound("Route"), c));
+  app.onError(answerError);
+  return app;
+}

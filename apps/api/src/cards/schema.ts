@@ -1,0 +1,44 @@
+import { sql } from "drizzle-orm";
+import { boolean, index, pgTable, text, unique } from "drizzle-orm/pg-core";
+import { users } from "../accounts/schema";
+import { companyReference } from "../companies/schema";
+import { id, moment } from "../db/columns";
+
+/** A card is the membership. Leaving deletes it, and with it all that references it. */
+export const cards = pgTable(
+  "cards",
+  {
+    id: id(),
+    companyId: companyReference(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    displayName: text().notNull(),
+    title: text(),
+    email: text(),
+    phone: text(),
+    photoKey: text(),
+    staff: boolean().notNull().default(false),
+    partyKind: text(),
+    accessEndsAt: moment(),
+    muted: boolean().notNull().default(false),
+    meetingMail: boolean().notNull().default(true),
+    joinedAt: moment().notNull(),
+    updatedAt: moment().notNull(),
+  },
+  (table) => [
+    unique("cards_one_per_company").on(table.userId, table.companyId),
+    index("cards_by_name").on(table.companyId, sql`lower(${table.displayName})`, table.id),
+    index()
+      .on(table.accessEndsAt)
+      .where(sql`${table.accessEndsAt} is not null`),
+  ],
+);
+
+/** For what ends with the membership. What a person wrote outlives it, and keeps a plain card id instead. */
+export const cardReference = () =>
+  text()
+    .notNull()
+    .references(() => cards.id, { onDelete: "cascade" });
+
+export type CardRow = typeof cards.$inferSelect;

@@ -1,0 +1,14 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import pino, { type Logger } from "pino";
+import type { Settings } from "./settings";
+
+/** A failed query carries its parameters, and those are people's text and secrets. */
+function describeError(error: unknown): object {
+  const shown = error instanceof DrizzleQueryError ? error.cause : error;
+  if (!(shown instanceof Error)) return { message: "unknown error" };
+  const query = error instanceof DrizzleQueryError ? error.query : undefined;
+  return { type: shown.name, message: shown.message, stack: shown.stack, query };
+}
+
+export const createLog = (settings: Settings): Logger =>
+  pino({ level: settings.LOG_LEVEL, base: null, serializers: { err: describeError } });

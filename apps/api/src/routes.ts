@@ -1,0 +1,19 @@
+import { accountRoutes } from "./accounts/routes";
+import { cardRoutes } from "./cards/routes";
+import { companyRoutes } from "./companies/routes";
+import { hostRoutes } from "./hosts/routes";
+import { invitationRoutes } from "./invitations/routes";
+import { imageRoutes } from "./storage/images";
+
+export const routers = [
+  accountRoutes,
+  hostRoutes,
+  invitationRoutes,
+  companyRoutes,
+  cardRoutes,
+  imageRoutes,
+  // One router a line.
+] as const;
+
+/** What Hono's typed client is made from. */
+export type ApiRoutes = (typeof routers)[number];

@@ -1,0 +1,35 @@
+import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { Refusal } from "../http/refusal";
+import { newId } from "../secrets";
+import type { Storage } from "./storage";
+
+const isDiskFull = (error: unknown): boolean =>
+  error instanceof Error && "code" in error && (error.code === "ENOSPC" || error.code === "EDQUOT");
+
+export function diskStorage(root: string): Storage {
+  return {
+    async write(key, source) {
+      const path = join(root, key);
+      const partial = `${path}.${newId()}.partial`;
+      try {
+        await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+        await using file = await open(partial, "wx", 0o600);
+        await writeFile(file, source);
+        await file.sync();
+        await rename(partial, path);
+        await using folder = await open(dirname(path));
+        await folder.sync();
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw isDiskFull(error) ? new Refusal(507, "storage_full", "The server has no room for this file") : error;
+      }
+    },
+    async read(key, range) {
+      const file = Bun.file(join(root, key));
+      if (!(await file.exists())) return undefined;
+      return range ? file.slice(range.start, range.end) : file;
+    },
+    remove: (key) => rm(join(root, key), { force: true }),
+  };
+}
