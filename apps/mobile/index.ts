@@ -1,1 +1,13 @@
-export {};
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { App } from "./src/app/App";
+import { attachFeatures } from "./src/app/features";
+import { refreshInBackground } from "./src/features/notifications/background";
+import { defineBackgroundRefresh } from "./src/platform/background";
+import { Accounts } from "./src/session/accounts";
+
+const accounts = new Accounts(attachFeatures);
+
+// The system may start the app for this task alone, without any screen.
+defineBackgroundRefresh(() => refreshInBackground(accounts));
+registerRootComponent(() => createElement(App, { accounts }));

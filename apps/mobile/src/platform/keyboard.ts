@@ -1,1 +1,1 @@
-export { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from "react-native-keyboard-controller";
+export { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";

@@ -1,3 +1,2 @@
 // A browser moves the page for its keyboard, and the native library would add Reanimated to the first load.
-export { Fragment as KeyboardProvider } from "react";
 export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from "react-native";

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { attachAccount } from "../features/account/attach";
+import { attachCall } from "../features/call/attach";
+import { attachCards } from "../features/cards/attach";
+import { attachChats } from "../features/chats/attach";
+import { attachInvitations } from "../features/invitations/attach";
+import { attachMeetings } from "../features/meetings/attach";
+import { attachNotifications } from "../features/notifications/attach";
+import { attachPosts } from "../features/posts/attach";
+import { CallOverlay } from "../features/call/CallOverlay";
+import { RemovalNotice } from "../features/companies/RemovalNotice";
+import { MeetingBanner } from "../features/meetings/MeetingBanner";
+import { NotificationTaps } from "../features/notifications/NotificationTaps";
+import { followCompanies } from "../session/companies";
+import { connect } from "../session/connection";
+import type { Session } from "../session/session";
+
+/** Each runs once a session, after the cache is restored and before the socket connects. */
+const attachments = [followCompanies, attachAccount, attachCall, attachCards, attachChats, attachInvitations, attachMeetings, attachNotifications, attachPosts];
+
+export function attachFeatures(session: Session): void {
+  for (const attach of attachments) attach(session);
+  connect(session);
+}
+
+/** What lies above navigation, and so outlives every screen. */
+export function Overlays(): ReactElement {
+  return (
+    <>
+      <MeetingBanner />
+      <CallOverlay />
+      <NotificationTaps />
+      <RemovalNotice />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function ChatsTab(_props: { companyId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Session } from "../../session";
+
+export function attachChats(_session: Session): void {}

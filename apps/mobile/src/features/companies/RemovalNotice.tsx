@@ -1,0 +1,17 @@
+import { useEffect } from "react";
+import { useSession } from "../../session";
+import { useDialogs } from "../../ui";
+
+/** Says why a company has just vanished. */
+export function RemovalNotice(): null {
+  const { socket, state } = useSession();
+  const { toast } = useDialogs();
+  useEffect(
+    () =>
+      socket.on("company.left", ({ removed, companyName }) => {
+        if (removed && !state.getState().sharingWith) toast(`${companyName} ended your membership.`);
+      }),
+    [socket, state, toast],
+  );
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EnterCode(_props: { onOpened?: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingInvitations(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MeetingBanner(): null {
+  return null;
+}

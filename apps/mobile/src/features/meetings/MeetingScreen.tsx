@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { Screen } from "../../ui";
+
+export function MeetingScreen(): ReactElement {
+  return <Screen title="Meeting">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function MeetingsTab(_props: { companyId: string }): null {
+  return null;
+}

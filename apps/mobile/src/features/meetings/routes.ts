@@ -1,0 +1,13 @@
+import { lazy, type Routes } from "../../navigation/route";
+
+export type MeetingParams = {
+  Meeting: { companyId: string; meetingId: string };
+  ScheduleMeeting: { companyId: string; meetingId?: string };
+};
+
+export const meetingRoutes: Routes<MeetingParams> = {
+  Meeting: {
+ path: "c/:companyId/meetings/:meetingId", access: "member", under: "meetings", screen: lazy(async () => (await import("./MeetingScreen")).MeetingScreen) },
+  ScheduleMeeting: {
+ path: "c/:companyId/schedule", access: "member", under: "meetings", screen: lazy(async () => (await import("./ScheduleMeetingScreen")).ScheduleMeetingScreen) },
+};

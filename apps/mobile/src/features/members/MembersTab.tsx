@@ -1,0 +1,3 @@
+export function MembersTab(_props: { companyId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PostsTab(_props: { companyId: string }): null {
+  return null;
+}

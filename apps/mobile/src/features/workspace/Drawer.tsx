@@ -1,0 +1,23 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { Animated, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { themedStyles } from "../../theme";
+
+/** Slides in from the left over a scrim. As a modal it holds the focus, and Back and Escape close it. */
+export function Drawer({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width * 0.8, 380);
+  const [offset] = useState(() => new Animated.Value(-width));
+  useEffect(() => {
+    Animated.timing(offset, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== "web" }).start();
+  }, [offset]);
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Switch company" onRequestClose={onClose}>
+      <View style={styles.scrim}>
+        <Pressable role="button" aria-label="Close" onPress={onClose} style={[StyleSheet.absoluteFill, { left: width }]} />
+        <Animated.View style={{ flex: 1, width, transform: [{ translateX: offset }] }}>{children}</Animated.View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ scrim: { flex: 1, backgroundColor: colors.scrim } }));

@@ -1,0 +1,62 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAppNavigation, useOpen } from "../../navigation";
+import { useCompanies, useCompany } from "../../session";
+import { radius, space, themedStyles } from "../../theme";
+import { ListRow, Text } from "../../ui";
+import { CompanyRow } from "../companies/CompanyRow";
+import { EnterCodeSheet } from "../companies/EnterCodeSheet";
+import { useCompanyFilter } from "../companies/useCompanyFilter";
+
+export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const open = useOpen();
+  const currentId = useCompany().id;
+  const { shown, filterBox } = useCompanyFilter(useCompanies().data ?? []);
+  const [joining, setJoining] = useState(false);
+  const choose = (companyId: string): unknown => (companyId === currentId ? onClose() : open({ name: "Workspace", params: { companyId } }));
+  return (
+    <View role="navigation" aria-label="Your companies" style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}>
+      <Text role="heading" aria-level={2} variant="header" style={styles.title}>
+        Your companies
+      </Text>
+      {filterBox}
+      <FlashList
+        data={shown}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View aria-current={item.id === currentId} style={[styles.card, item.id === currentId && styles.current]}>
+            <CompanyRow company={item} onPress={() => choose(item.id)} />
+          </View>
+        )}
+      />
+      <View style={styles.foot}>
+        <ListRow icon="building" title="All companies" onPress={() => navigation.popTo("Home", { screen: "Companies" })} />
+        <ListRow icon="ticket" title="Enter code" onPress={() => setJoining(true)} />
+      </View>
+      <EnterCodeSheet visible={joining} onClose={() => setJoining(false)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: { flex: 1, backgroundColor: colors.field },
+  title: { padding: space.lg },
+  card: {
+    marginHorizontal: space.sm,
+    marginBottom: space.sm,
+    overflow: "hidden",
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: "transparent",
+    backgroundColor: colors.surface,
+  },
+  current: { borderColor: colors.accentText },
+  foot: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -1,0 +1,2 @@
+export { useAppNavigation, useOpen } from "./hooks";
+export type { Target } from "./routes";

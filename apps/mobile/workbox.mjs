@@ -1,0 +1,16 @@
+// Writes the service worker that lets the web app start while the server is out of reach.
+import { generateSW } from "workbox-build";
+
+await generateSW({
+  globDirectory: "dist",
+  globPatterns: ["index.html", "icon.png", "_expo/**/*.{js,css}", "assets/assets/**"],
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+  swDest: "dist/worker.js",
+  navigateFallback: "index.html",
+  navigateFallbackAllowlist: [/^\/app\//],
+  // An open page keeps its own version, whose lazy screens the server no longer has. The next start takes the new one.
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
