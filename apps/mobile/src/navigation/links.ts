@@ -1,7 +1,7 @@
-import { getPathFromState, getStateFromPath, type NavigationState, type PartialState } from "@react-navigation/native";
+import { getPathFromState, getStateFromPath, type LinkingOptions, type NavigationState, type PartialState } from "@react-navigation/native";
 import * as z from "zod";
 import type { Route } from "./route";
-import { featureRoutes, type Target } from "./routes";
+import { featureRoutes, type RootParams, type Target } from "./routes";
 
 type State = PartialState<NavigationState>;
 
@@ -10,7 +10,7 @@ const rules: Record<string, Pick<Route<unknown>, "access" | "under"> | undefined
   SignIn: { access: "signedOut" },
 };
 
-export const linkConfig = {
+export const linkConfig: LinkingOptions<RootParams>["config"] = {
   path: "app",
   screens: {
     ...Object.fromEntries(Object.entries(featureRoutes).map(([name, { path }]) => [name, path])),
