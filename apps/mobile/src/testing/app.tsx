@@ -50,6 +50,8 @@ export const storedText = async () => JSON.stringify(await AsyncStorage.multiGet
 
 beforeAll(() => {
   configure({ asyncUtilTimeout: 30_000 });
+  // The whole app runs on real timers and events, so updates outside `act` are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   network.listen({ onUnhandledRequest: "error" });
 });
