@@ -8,7 +8,10 @@ const ACCENT = "#1264a3";
 const server = process.env.PARTNERS_URL ?? "http://127.0.0.1:3000";
 const appId = process.env.PARTNERS_APP_ID ?? "com.example.partners";
 /** The hosts whose invitation links open the app, separated by commas. */
-const linkDomains = process.env.PARTNERS_LINK_DOMAINS?.split(",").map((host) => host.trim()).filter(Boolean) ?? [];
+const linkDomains =
+  process.env.PARTNERS_LINK_DOMAINS?.split(",")
+    .map((host) => host.trim())
+    .filter(Boolean) ?? [];
 
 const cameraPermission = "Partners uses the camera in meetings, and when you take a photo for a card or a message.";
 const microphonePermission = "Partners uses the microphone in meetings, and when you record a video.";
@@ -30,7 +33,11 @@ const config: ExpoConfig = {
     package: appId,
     // A cloud backup would keep a company's data after the person has left it.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", monochromeImage: "./assets/mark-plain.png", backgroundColor: INK },
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark-plain.png",
+      backgroundColor: INK,
+    },
     intentFilters: linkDomains.map((host) => ({
       action: "VIEW",
       autoVerify: true,

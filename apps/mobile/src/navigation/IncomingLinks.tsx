@@ -12,7 +12,8 @@ const PENDING = "pending-link";
 /** Stored, so that it also outlasts an app that is killed halfway through signing up. */
 export const keepForSignIn = (accounts: Accounts, path: string): Promise<void> => accounts.storage.set(PENDING, path);
 
-export const pendingLink = (accounts: Accounts): Promise<string | undefined> => accounts.storage.get(PENDING, z.string());
+export const pendingLink = (accounts: Accounts): Promise<string | undefined> =>
+  accounts.storage.get(PENDING, z.string());
 
 /** Follows the links that open the app, now or once the person has signed in. */
 export function IncomingLinks(): null {

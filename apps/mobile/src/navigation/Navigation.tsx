@@ -19,7 +19,10 @@ export function Navigation({ signedIn, overlays }: { signedIn: boolean; overlays
   };
   return (
     <NavigationContainer
-      theme={{ ...DefaultTheme, colors: { primary: accentText, background: surface, card: surface, text, border, notification: danger } }}
+      theme={{
+        ...DefaultTheme,
+        colors: { primary: accentText, background: surface, card: surface, text, border, notification: danger },
+      }}
       linking={{ enabled: Platform.OS === "web", prefixes: [], config: linkConfig, getStateFromPath }}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}

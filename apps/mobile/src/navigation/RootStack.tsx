@@ -3,8 +3,8 @@ import { type ComponentType, createElement, type ReactElement, useEffect } from 
 import * as z from "zod";
 import { CompanyGate } from "../features/companies/CompanyGate";
 import { SignInScreen } from "../features/sign-in/SignInScreen";
-import { workspaceScreens } from "../features/workspace/WorkspaceTabs";
 import { WorkspaceScreen } from "../features/workspace/WorkspaceScreen";
+import { workspaceScreens } from "../features/workspace/WorkspaceTabs";
 import { homeScreens, HomeTabs } from "./HomeTabs";
 import { isOpenTo } from "./links";
 import { featureRoutes } from "./routes";
@@ -19,7 +19,7 @@ const screens = [
   { name: "Workspace", access: "member", screen: WorkspaceScreen },
 ].map(({ name, access, screen }) => ({
   name,
-  component: function RouteScreen({ route: { params } }: { route: { params?: object } }): ReactElement {
+  component: ({ route: { params } }: { route: { params?: object } }): ReactElement => {
     // `Routes` has checked each screen against its own parameters.
     const content = createElement(screen as ComponentType<object>, params);
     return access === "member" ? <CompanyGate {...InCompany.parse(params)}>{content}</CompanyGate> : content;
@@ -39,7 +39,11 @@ export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
   }, [signedIn]);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {signedIn ? <Stack.Screen name="Home" component={HomeTabs} /> : <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {signedIn ? (
+        <Stack.Screen name="Home" component={HomeTabs} />
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
       {screens
         .filter(({ name }) => isOpenTo(name, signedIn))
         .map(({ name, component }) => (

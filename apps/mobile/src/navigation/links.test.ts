@@ -5,7 +5,10 @@ test.each([
   ["https://A.example:443/app/i/ABCD2345#top", { path: "/app/i/ABCD2345", server: "https://a.example" }],
   ["https://a.example/i/ABCD2345?server=https://b.example", { path: "/app/i/ABCD2345", server: "https://a.example" }],
   ["https://a.example@b.example/i/ABCD2345", { path: "/app/i/ABCD2345", server: "https://b.example" }],
-  ["partners://i/ABCD2345?server=http%3A%2F%2F10.0.0.2%3A3000", { path: "/app/i/ABCD2345", server: "http://10.0.0.2:3000" }],
+  [
+    "partners://i/ABCD2345?server=http%3A%2F%2F10.0.0.2%3A3000",
+    { path: "/app/i/ABCD2345", server: "http://10.0.0.2:3000" },
+  ],
   ["partners://i/ABCD2345", { path: "/app/i/ABCD2345" }],
   ["partners://i/ABCD2345?server=ftp://a.example", undefined],
   ["partners://nowhere", undefined],

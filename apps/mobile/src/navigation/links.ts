@@ -1,4 +1,10 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions, type NavigationState, type PartialState } from "@react-navigation/native";
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationState,
+  type PartialState,
+} from "@react-navigation/native";
 import * as z from "zod";
 import type { Route } from "./route";
 import { featureRoutes, type RootParams, type Target } from "./routes";
@@ -22,7 +28,8 @@ export const linkConfig: LinkingOptions<RootParams>["config"] = {
 
 export const pathOf = (target: Target): string => getPathFromState({ routes: [target] }, linkConfig);
 
-export const currentPath = (state?: NavigationState): string | null => (state ? getPathFromState(state, linkConfig) : null);
+export const currentPath = (state?: NavigationState): string | null =>
+  state ? getPathFromState(state, linkConfig) : null;
 
 export function isOpenTo(routeName: string, signedIn: boolean): boolean {
   const access = rules[routeName]?.access;

@@ -7,6 +7,11 @@ const MINUTES = 15;
 
 /** Must be called while the bundle loads. */
 export function defineBackgroundRefresh(refresh: () => Promise<void>): void {
-  defineTask(TASK, () => refresh().then(() => BackgroundTaskResult.Success, () => BackgroundTaskResult.Failed));
+  defineTask(TASK, () =>
+    refresh().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
   registerTaskAsync(TASK, { minimumInterval: MINUTES }).catch(console.warn);
 }

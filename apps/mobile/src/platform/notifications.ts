@@ -40,7 +40,9 @@ export const notifications = {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { path } },
-      trigger: at ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL } : { channelId: CHANNEL },
+      trigger: at
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL }
+        : { channelId: CHANNEL },
     });
   },
 
@@ -54,7 +56,7 @@ export const notifications = {
     await Promise.all(ids.filter(chosen).map((id) => Notifications.dismissNotificationAsync(id)));
   },
 
-  setBadge: async (count: number): Promise<void> => void (await Notifications.setBadgeCountAsync(count)),
+  setBadge: (count: number): Promise<unknown> => Notifications.setBadgeCountAsync(count),
 
   /** Also reports the tap that started the app. */
   onTap(open: (path: string) => void): () => void {

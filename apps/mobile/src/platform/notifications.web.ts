@@ -24,7 +24,11 @@ function present({ id, title, body, path }: native.Alert): void {
   shown.set(id, notification);
 }
 
-function removeFrom<Entry>(entries: Map<string, Entry>, chosen: (id: string) => boolean, end: (entry: Entry) => void): void {
+function removeFrom<Entry>(
+  entries: Map<string, Entry>,
+  chosen: (id: string) => boolean,
+  end: (entry: Entry) => void,
+): void {
   for (const [id, entry] of entries) if (chosen(id) && entries.delete(id)) end(entry);
 }
 

@@ -7,7 +7,11 @@ import { useSessionState } from "./hooks";
 /** A reconnection quicker than this passes unseen. */
 const PATIENCE_MS = 1500;
 
-const OFFLINE = { text: "You're offline. Showing what is saved on this device.", fill: "danger", color: "onFill" } as const;
+const OFFLINE = {
+  text: "You're offline. Showing what is saved on this device.",
+  fill: "danger",
+  color: "onFill",
+} as const;
 const RECONNECTING = { text: "Reconnecting…", fill: "warning", color: "onWarning" } as const;
 
 export function ConnectionBanner(): ReactElement | null {

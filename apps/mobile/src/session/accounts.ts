@@ -24,7 +24,12 @@ interface AccountsState {
 
 /** Which server this device talks to, and who is signed in there. */
 export class Accounts {
-  readonly state = createStore<AccountsState>(() => ({ loaded: false, server: device.defaultServer, session: null, notice: null }));
+  readonly state = createStore<AccountsState>(() => ({
+    loaded: false,
+    server: device.defaultServer,
+    session: null,
+    notice: null,
+  }));
   readonly storage = new DeviceStorage();
   private readonly attach: (session: Session) => void;
   private restoring?: Promise<void>;
@@ -47,7 +52,10 @@ export class Accounts {
   async enter(how: "login" | "signup", credentials: SignInInput): Promise<void> {
     await this.ending;
     await this.finishSignOut();
-    const tokens = await unwrap(this.api.auth[how].$post({ json: { ...credentials, ...device.signInOptions } }), Tokens);
+    const tokens = await unwrap(
+      this.api.auth[how].$post({ json: { ...credentials, ...device.signInOptions } }),
+      Tokens,
+    );
     const account = { server: this.state.getState().server, userId: tokens.user.id };
     if (tokens.refreshToken) await secrets.set(REFRESH_TOKEN, tokens.refreshToken);
     // A browser's cookie is now this account's, so the last sign-out must not be repeated.
@@ -77,7 +85,10 @@ export class Accounts {
   }
 
   private async load(): Promise<void> {
-    const [server, account] = await Promise.all([this.storage.get("server", z.string()), this.storage.get("account", Account)]);
+    const [server, account] = await Promise.all([
+      this.storage.get("server", z.string()),
+      this.storage.get("account", Account),
+    ]);
     if (server) this.state.setState({ server });
     if (account) await this.open(account);
     else this.ending = this.finishSignOut();

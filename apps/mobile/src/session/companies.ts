@@ -51,11 +51,14 @@ export function updateCompanies(session: Session, update: (companies: Company[])
 }
 
 export function patchCompany(session: Session, companyId: string, patch: Partial<Company>): void {
-  updateCompanies(session, (companies) => companies.map((company) => (company.id === companyId ? { ...company, ...patch } : company)));
+  updateCompanies(session, (companies) =>
+    companies.map((company) => (company.id === companyId ? { ...company, ...patch } : company)),
+  );
 }
 
 /** Resolves once the list is fresh. After joining a company, wait for it before opening the workspace. */
-export const reloadCompanies = (session: Session): Promise<void> => refetch(session.queryClient, { queryKey: COMPANIES });
+export const reloadCompanies = (session: Session): Promise<void> =>
+  refetch(session.queryClient, { queryKey: COMPANIES });
 
 const refresher = perSession((session) => {
   let wanted = false;
@@ -77,7 +80,10 @@ const refresher = perSession((session) => {
 export const refreshCompanies = (session: Session): void => void refresher(session)();
 
 export function watchCompanies(session: Session, onChange: (companies: Company[]) => void): void {
-  const observer = new QueryObserver(session.queryClient, { ...companiesQuery(session), notifyOnChangeProps: ["data"] });
+  const observer = new QueryObserver(session.queryClient, {
+    ...companiesQuery(session),
+    notifyOnChangeProps: ["data"],
+  });
   session.onEnd(observer.subscribe(({ data }) => data && onChange(data)));
 }
 

@@ -9,11 +9,14 @@ const RECHECK_MS = 4000;
 /** Keeps the socket up and the cache caught up, through changes of network and trips to the background. */
 export function connect(session: Session): void {
   const { socket, state, queryClient } = session;
-  const retryFailed = (): void => void queryClient.invalidateQueries({ predicate: (query) => query.state.status === "error" });
+  const retryFailed = (): void =>
+    void queryClient.invalidateQueries({ predicate: (query) => query.state.status === "error" });
 
   socket.on("ready", () => {
     state.setState({ reachable: true, socketLost: false });
-    void refetch(queryClient, { predicate: (query) => query.meta?.catchUp !== false || query.state.status === "error" });
+    void refetch(queryClient, {
+      predicate: (query) => query.meta?.catchUp !== false || query.state.status === "error",
+    });
   });
   socket.onDrop(() => state.setState({ socketLost: true }));
 

@@ -23,7 +23,8 @@ export const useSession = (): Session => provided(use(SessionContext), "a signed
 /** The company of the screen, with your card and teams there. Only on routes whose access is `member`. */
 export const useCompany = (): Company => provided(use(CompanyContext), "a company");
 
-export const useSessionState = <Part>(select: (state: SessionState) => Part): Part => useStore(useSession().state, select);
+export const useSessionState = <Part>(select: (state: SessionState) => Part): Part =>
+  useStore(useSession().state, select);
 
 export const useOnline = (): boolean => useSessionState((state) => state.reachable);
 

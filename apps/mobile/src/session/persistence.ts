@@ -1,6 +1,10 @@
 import { Refusal } from "@partners/client/errors";
 import type { DehydratedState, Query, QueryClient } from "@tanstack/react-query";
-import { type Persister, persistQueryClientRestore, persistQueryClientSave } from "@tanstack/react-query-persist-client";
+import {
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from "@tanstack/react-query-persist-client";
 import { throttle } from "es-toolkit/function";
 import * as z from "zod";
 import { companyOfKey } from "./queries";
@@ -16,7 +20,10 @@ const ENTRY_KEYS = /^(company\/[^/]+\/)?cache\//;
 type StoredQuery = DehydratedState["queries"][number];
 
 const StoredQuery = z.custom<StoredQuery>(
-  (value) => z.object({ queryKey: z.array(z.unknown()), queryHash: z.string(), state: z.object({ dataUpdatedAt: z.number() }) }).safeParse(value).success,
+  (value) =>
+    z
+      .object({ queryKey: z.array(z.unknown()), queryHash: z.string(), state: z.object({ dataUpdatedAt: z.number() }) })
+      .safeParse(value).success,
 );
 
 const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>
@@ -24,8 +31,13 @@ const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown
 
 /** The last good answer, without any later failure. Of a paged list, only the first page. */
 function storedForm({ state, ...query }: StoredQuery): StoredQuery {
-  const data = isPaged(state.data) ? { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) } : state.data;
-  return { ...query, state: { ...state, data, status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null } };
+  const data = isPaged(state.data)
+    ? { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) }
+    : state.data;
+  return {
+    ...query,
+    state: { ...state, data, status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null },
+  };
 }
 
 function storageKey({ queryKey, queryHash }: StoredQuery): string {
@@ -69,7 +81,10 @@ function splitPersister(storage: DeviceStorage): Persister {
     const changed = [...kept].filter(([key, query]) => written.get(key) !== query.state.data);
     for (const key of dropped) for (const record of [written, sizes]) record.delete(key);
     for (const [key, query] of changed) written.set(key, query.state.data);
-    await Promise.all([...dropped.map((key) => storage.remove(key)), ...changed.map(([key, query]) => storage.set(key, storedForm(query)))]);
+    await Promise.all([
+      ...dropped.map((key) => storage.remove(key)),
+      ...changed.map(([key, query]) => storage.set(key, storedForm(query))),
+    ]);
   }
 
   return {
@@ -94,7 +109,8 @@ export function persistCache(queryClient: QueryClient, storage: DeviceStorage): 
   const persister = splitPersister(storage);
   const dehydrateOptions = { shouldDehydrateQuery: isStored, shouldDehydrateMutation: () => false };
   // A full or broken store costs only the offline copy.
-  const save = (): Promise<void> => persistQueryClientSave({ queryClient, persister, dehydrateOptions }).catch(console.warn);
+  const save = (): Promise<void> =>
+    persistQueryClientSave({ queryClient, persister, dehydrateOptions }).catch(console.warn);
   return {
     save,
     async start(signal) {

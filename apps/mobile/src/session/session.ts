@@ -51,9 +51,19 @@ export class Session {
     this.userId = userId;
     this.storage = storage;
     this.cache = persistCache(this.queryClient, storage);
-    this.tokens = new TokenKeeper({ api: createApi(server, { onReachable }), userId, store: refreshTokens, first, onEnded });
+    this.tokens = new TokenKeeper({
+      api: createApi(server, { onReachable }),
+      userId,
+      store: refreshTokens,
+      first,
+      onEnded,
+    });
     this.api = createApi(server, { auth: this.tokens, onReachable });
-    this.socket = new Socket({ server, token: (retrying) => this.socketToken(retrying), onSignedOut: () => void this.probe().catch(() => undefined) });
+    this.socket = new Socket({
+      server,
+      token: (retrying) => this.socketToken(retrying),
+      onSignedOut: () => void this.probe().catch(() => undefined),
+    });
   }
 
   /** Aborted when the session ends. */

@@ -3,7 +3,8 @@ import type { Company } from "@partners/contracts/companies";
 import { http, HttpResponse } from "msw";
 import { createBus } from "./bus";
 
-const refuse = (status: number, code: string, message: string) => HttpResponse.json({ error: { code, message } }, { status });
+const refuse = (status: number, code: string, message: string) =>
+  HttpResponse.json({ error: { code, message } }, { status });
 const done = () => new HttpResponse(null, { status: 204 });
 export const page = (items: unknown[]) => HttpResponse.json({ items, nextCursor: null });
 
@@ -30,7 +31,11 @@ export function createStandIn() {
     accessTokens.add(tokens.accessToken);
     refreshTokens.set(tokens.refreshToken, email);
     const id = email.replace(/\W/g, "-");
-    return HttpResponse.json({ ...tokens, expiresIn: 900, user: { id, authUid: id, email, createdAt: new Date().toISOString() } });
+    return HttpResponse.json({
+      ...tokens,
+      expiresIn: 900,
+      user: { id, authUid: id, email, createdAt: new Date().toISOString() },
+    });
   }
 
   const gate = http.all("*", ({ request }) => {
@@ -49,7 +54,9 @@ export function createStandIn() {
     }),
     http.post("*/auth/login", async ({ request }) => {
       const { email, password } = SignInInput.parse(await request.json());
-      return passwords.get(email) === password ? issue(email) : refuse(401, "wrong_password", "Wrong e-mail or password");
+      return passwords.get(email) === password
+        ? issue(email)
+        : refuse(401, "wrong_password", "Wrong e-mail or password");
     }),
     http.post<never, { refreshToken: string }>("*/auth/refresh", async ({ request }) => {
       const email = refreshTokens.get((await request.json()).refreshToken);

@@ -11,15 +11,33 @@ export type AccountParams = {
 
 export const accountRoutes: Routes<AccountParams> = {
   Addresses: {
- path: "account/addresses", access: "account", screen: lazy(async () => (await import("./AddressesScreen")).AddressesScreen) },
+    path: "account/addresses",
+    access: "account",
+    screen: lazy(async () => (await import("./AddressesScreen")).AddressesScreen),
+  },
   ChangePassword: {
- path: "account/password", access: "account", screen: lazy(async () => (await import("./ChangePasswordScreen")).ChangePasswordScreen) },
+    path: "account/password",
+    access: "account",
+    screen: lazy(async () => (await import("./ChangePasswordScreen")).ChangePasswordScreen),
+  },
   Devices: {
- path: "account/devices", access: "account", screen: lazy(async () => (await import("./DevicesScreen")).DevicesScreen) },
+    path: "account/devices",
+    access: "account",
+    screen: lazy(async () => (await import("./DevicesScreen")).DevicesScreen),
+  },
   VerifyAddress: {
- path: "verify/:token", access: "account", screen: lazy(async () => (await import("./VerifyAddressScreen")).VerifyAddressScreen) },
+    path: "verify/:token",
+    access: "account",
+    screen: lazy(async () => (await import("./VerifyAddressScreen")).VerifyAddressScreen),
+  },
   ForgotPassword: {
- path: "forgot", access: "signedOut", screen: lazy(async () => (await import("./ForgotPasswordScreen")).ForgotPasswordScreen) },
+    path: "forgot",
+    access: "signedOut",
+    screen: lazy(async () => (await import("./ForgotPasswordScreen")).ForgotPasswordScreen),
+  },
   ResetPassword: {
- path: "reset/:token", access: "anyone", screen: lazy(async () => (await import("./ResetPasswordScreen")).ResetPasswordScreen) },
+    path: "reset/:token",
+    access: "anyone",
+    screen: lazy(async () => (await import("./ResetPasswordScreen")).ResetPasswordScreen),
+  },
 };

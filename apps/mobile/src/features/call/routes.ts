@@ -6,5 +6,9 @@ export type CallParams = {
 
 export const callRoutes: Routes<CallParams> = {
   Call: {
- path: "c/:companyId/call/:meetingId", access: "member", under: "meetings", screen: lazy(async () => (await import("./CallScreen")).CallScreen) },
+    path: "c/:companyId/call/:meetingId",
+    access: "member",
+    under: "meetings",
+    screen: lazy(async () => (await import("./CallScreen")).CallScreen),
+  },
 };

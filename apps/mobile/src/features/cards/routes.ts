@@ -8,9 +8,18 @@ export type CardParams = {
 
 export const cardRoutes: Routes<CardParams> = {
   CardSetup: {
- path: "setup/:companyId", access: "account", screen: lazy(async () => (await import("./CardSetupScreen")).CardSetupScreen) },
+    path: "setup/:companyId",
+    access: "account",
+    screen: lazy(async () => (await import("./CardSetupScreen")).CardSetupScreen),
+  },
   EditCard: {
- path: "c/:companyId/card", access: "member", screen: lazy(async () => (await import("./EditCardScreen")).EditCardScreen) },
+    path: "c/:companyId/card",
+    access: "member",
+    screen: lazy(async () => (await import("./EditCardScreen")).EditCardScreen),
+  },
   MyCards: {
- path: "cards", access: "account", screen: lazy(async () => (await import("./MyCardsScreen")).MyCardsScreen) },
+    path: "cards",
+    access: "account",
+    screen: lazy(async () => (await import("./MyCardsScreen")).MyCardsScreen),
+  },
 };

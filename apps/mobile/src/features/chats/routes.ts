@@ -6,5 +6,9 @@ export type ChatParams = {
 
 export const chatRoutes: Routes<ChatParams> = {
   Conversation: {
- path: "c/:companyId/chats/:channelId", access: "member", under: "chats", screen: lazy(async () => (await import("./ConversationScreen")).ConversationScreen) },
+    path: "c/:companyId/chats/:channelId",
+    access: "member",
+    under: "chats",
+    screen: lazy(async () => (await import("./ConversationScreen")).ConversationScreen),
+  },
 };

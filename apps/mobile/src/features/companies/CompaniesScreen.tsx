@@ -52,7 +52,11 @@ function CompanyList({ companies }: { companies: Company[] }): ReactElement {
       ListHeaderComponent={
         <Column style={styles.top}>
           {sharing ? (
-            <Banner icon="eye-off" message="Other companies are hidden while you share your screen." style={styles.notice} />
+            <Banner
+              icon="eye-off"
+              message="Other companies are hidden while you share your screen."
+              style={styles.notice}
+            />
           ) : (
             <PendingInvitations />
           )}

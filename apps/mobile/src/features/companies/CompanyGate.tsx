@@ -14,7 +14,9 @@ function NoAccess(): ReactElement {
   const navigation = useAppNavigation();
   const companies = useCompanies();
   const sharing = useSessionState((state) => state.sharingWith !== null);
-  const message = sharing ? "Other companies are hidden while you share your screen." : "You are not a member of this company.";
+  const message = sharing
+    ? "Other companies are hidden while you share your screen."
+    : "You are not a member of this company.";
   const { refetch } = companies;
   // The list may be older than the link.
   useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
@@ -23,7 +25,11 @@ function NoAccess(): ReactElement {
       <QueryView query={companies}>
         {() =>
           companies.isFetchedAfterMount ? (
-            <EmptyState icon="lock" message={message} action={{ label: "Go to Companies", onPress: () => navigation.popToTop() }} />
+            <EmptyState
+              icon="lock"
+              message={message}
+              action={{ label: "Go to Companies", onPress: () => navigation.popToTop() }}
+            />
           ) : (
             <Loading />
           )

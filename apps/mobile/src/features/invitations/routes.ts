@@ -6,5 +6,8 @@ export type InvitationParams = {
 
 export const invitationRoutes: Routes<InvitationParams> = {
   Invitation: {
- path: "i/:code", access: "account", screen: lazy(async () => (await import("./InvitationScreen")).InvitationScreen) },
+    path: "i/:code",
+    access: "account",
+    screen: lazy(async () => (await import("./InvitationScreen")).InvitationScreen),
+  },
 };

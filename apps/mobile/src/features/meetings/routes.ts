@@ -7,7 +7,15 @@ export type MeetingParams = {
 
 export const meetingRoutes: Routes<MeetingParams> = {
   Meeting: {
- path: "c/:companyId/meetings/:meetingId", access: "member", under: "meetings", screen: lazy(async () => (await import("./MeetingScreen")).MeetingScreen) },
+    path: "c/:companyId/meetings/:meetingId",
+    access: "member",
+    under: "meetings",
+    screen: lazy(async () => (await import("./MeetingScreen")).MeetingScreen),
+  },
   ScheduleMeeting: {
- path: "c/:companyId/schedule", access: "member", under: "meetings", screen: lazy(async () => (await import("./ScheduleMeetingScreen")).ScheduleMeetingScreen) },
+    path: "c/:companyId/schedule",
+    access: "member",
+    under: "meetings",
+    screen: lazy(async () => (await import("./ScheduleMeetingScreen")).ScheduleMeetingScreen),
+  },
 };

@@ -6,5 +6,9 @@ export type MemberParams = {
 
 export const memberRoutes: Routes<MemberParams> = {
   Member: {
- path: "c/:companyId/members/:cardId", access: "member", under: "members", screen: lazy(async () => (await import("./MemberScreen")).MemberScreen) },
+    path: "c/:companyId/members/:cardId",
+    access: "member",
+    under: "members",
+    screen: lazy(async () => (await import("./MemberScreen")).MemberScreen),
+  },
 };

@@ -15,13 +15,25 @@ export async function refreshInBackground(accounts: Accounts): Promise<void> {
   session.socket.wake();
   await reloadCompanies(session);
 
-  for (const { id: companyId, unread, unreadTopics, liveMeetings } of await session.queryClient.fetchQuery(companiesQuery(session))) {
+  for (const { id: companyId, unread, unreadTopics, liveMeetings } of await session.queryClient.fetchQuery(
+    companiesQuery(session),
+  )) {
     const old = before.get(companyId);
     if (!old) continue;
     const messages = unread - unreadTopics;
     const news = [
-      { tab: "chats", risen: messages > old.unread - old.unreadTopics, title: "Chats", body: plural(messages, "unread message") },
-      { tab: "posts", risen: unreadTopics > old.unreadTopics, title: "Posts", body: `${plural(unreadTopics, "topic")} with news` },
+      {
+        tab: "chats",
+        risen: messages > old.unread - old.unreadTopics,
+        title: "Chats",
+        body: plural(messages, "unread message"),
+      },
+      {
+        tab: "posts",
+        risen: unreadTopics > old.unreadTopics,
+        title: "Posts",
+        body: `${plural(unreadTopics, "topic")} with news`,
+      },
       { tab: "meetings", risen: liveMeetings > old.liveMeetings, title: "Meetings", body: "A meeting is live" },
     ] as const;
     for (const { tab, risen, title, body } of news) {

@@ -27,7 +27,11 @@ test("permission is asked once, after the first company is joined", async () => 
 });
 
 test("each names its company, a muted company stays silent, and the icon carries the total", async () => {
-  standIn.companies = [aCompany("Acme", { unread: 2 }), aCompany("Borealis", { muted: true, unread: 5 }), aCompany("Cedar", { unread: 1 })];
+  standIn.companies = [
+    aCompany("Acme", { unread: 2 }),
+    aCompany("Borealis", { muted: true, unread: 5 }),
+    aCompany("Cedar", { unread: 1 }),
+  ];
   const notifier = notifierOf((await launchSignedIn()).session);
   notifier.notify(notice("acme"));
   notifier.notify(notice("borealis"));
@@ -75,8 +79,11 @@ test("while the screen is shared with one company, nothing of another shows or r
 test("background refresh tells of what arrived, once", async () => {
   standIn.companies = [aCompany("Acme"), aCompany("Borealis", { muted: true })];
   const { accounts } = await launchSignedIn();
-  jest.replaceProperty(AppState, "currentState", "background");
-  standIn.companies = [aCompany("Acme", { unread: 3, unreadTopics: 1, liveMeetings: 1 }), aCompany("Borealis", { muted: true, unread: 9 })];
+  AppState.currentState = "background";
+  standIn.companies = [
+    aCompany("Acme", { unread: 3, unreadTopics: 1, liveMeetings: 1 }),
+    aCompany("Borealis", { muted: true, unread: 9 }),
+  ];
   await act(() => refreshInBackground(accounts));
   expect([...phone.shown.values()].map(({ content }) => `${content.title} / ${content.body}`)).toEqual([
     "Acme: Chats / 2 unread messages",

@@ -101,7 +101,8 @@ class Notifier {
   private alertFor({ companyId, title, body, target }: Notice, kind: string): Alert | undefined {
     const company = cachedCompany(this.session, companyId);
     const { sharingWith } = this.session.state.getState();
-    if (!company || company.muted || (sharingWith ?? companyId) !== companyId || this.session.signal.aborted) return undefined;
+    if (!company || company.muted || (sharingWith ?? companyId) !== companyId || this.session.signal.aborted)
+      return undefined;
     const path = pathOf(target);
     return { id: `${companyId} ${kind} ${path}`, title: `${company.name}: ${title}`, body, path };
   }

@@ -7,7 +7,15 @@ export type PostParams = {
 
 export const postRoutes: Routes<PostParams> = {
   Topic: {
- path: "c/:companyId/posts/:topicId", access: "member", under: "posts", screen: lazy(async () => (await import("./TopicScreen")).TopicScreen) },
+    path: "c/:companyId/posts/:topicId",
+    access: "member",
+    under: "posts",
+    screen: lazy(async () => (await import("./TopicScreen")).TopicScreen),
+  },
   ComposeTopic: {
- path: "c/:companyId/compose", access: "member", under: "posts", screen: lazy(async () => (await import("./ComposeTopicScreen")).ComposeTopicScreen) },
+    path: "c/:companyId/compose",
+    access: "member",
+    under: "posts",
+    screen: lazy(async () => (await import("./ComposeTopicScreen")).ComposeTopicScreen),
+  },
 };

@@ -54,7 +54,13 @@ export function CompanySettingsScreen(): ReactElement {
       <ListRow icon="users" title="Teams" lines={4} subtitle={teams.map((team) => team.name).join(", ") || "None"} />
       <SectionHeader title="Notifications" />
       <PermissionHint />
-      <SwitchRow icon="bell" title="Notifications" subtitle="Messages, topics, meetings and reminders" value={!muted} onChange={(on) => change.mutate({ muted: !on })} />
+      <SwitchRow
+        icon="bell"
+        title="Notifications"
+        subtitle="Messages, topics, meetings and reminders"
+        value={!muted}
+        onChange={(on) => change.mutate({ muted: !on })}
+      />
       <SwitchRow
         icon="mail"
         title="Meeting invitations by e-mail"

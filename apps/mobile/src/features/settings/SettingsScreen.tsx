@@ -21,7 +21,8 @@ export function SettingsScreen(): ReactElement {
   async function signOut(): Promise<void> {
     const warning = await unsentWarning(session);
     const message = `${warning}Everything saved on this device is removed. Your companies and cards stay in your account.`;
-    if (await confirm({ title: "Sign out?", message, confirmLabel: "Sign out", danger: warning !== "" })) await accounts.signOut();
+    if (await confirm({ title: "Sign out?", message, confirmLabel: "Sign out", danger: warning !== "" }))
+      await accounts.signOut();
   }
 
   const deletion = useMutation({
@@ -30,8 +31,10 @@ export function SettingsScreen(): ReactElement {
     onError: (error) => toast(`Your account was not deleted. ${messageOf(error)}`),
   });
   async function askToDelete(): Promise<void> {
-    const message = 'You leave every company, and all your cards and your sign-in are deleted. What you wrote stays with each company, under "Former member". This cannot be undone.';
-    if (await confirm({ title: "Delete your account?", message, confirmLabel: "Delete for good", danger: true })) deletion.mutate();
+    const message =
+      'You leave every company, and all your cards and your sign-in are deleted. What you wrote stays with each company, under "Former member". This cannot be undone.';
+    if (await confirm({ title: "Delete your account?", message, confirmLabel: "Delete for good", danger: true }))
+      deletion.mutate();
   }
 
   return (

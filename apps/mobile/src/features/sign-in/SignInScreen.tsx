@@ -27,7 +27,12 @@ export function SignInScreen(): ReactElement {
   const [choosingServer, setChoosingServer] = useState(false);
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled" style={styles.page} contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={96}
+        keyboardShouldPersistTaps="handled"
+        style={styles.page}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+      >
         <View style={styles.band}>
           <Column style={styles.column}>
             <Row gap="md">
@@ -61,11 +66,16 @@ function CredentialsForm(): ReactElement {
   const [mode, setMode] = useState<keyof typeof modes>("login");
   const [linkWaits, setLinkWaits] = useState(false);
   const { schema, title, other, switchLabel } = modes[mode];
-  const { control, submit, busy, setFocus, clearErrors } = useSchemaForm(schema, { email: "", password: "" }, (values) =>
-    accounts.enter(mode, values).catch((error: unknown) => {
-      const wrongPassword = error instanceof Refusal && error.status === 401;
-      throw wrongPassword ? new Refusal(401, { code: error.code, message: error.message, fields: { password: error.message } }) : error;
-    }),
+  const { control, submit, busy, setFocus, clearErrors } = useSchemaForm(
+    schema,
+    { email: "", password: "" },
+    (values) =>
+      accounts.enter(mode, values).catch((error: unknown) => {
+        const wrongPassword = error instanceof Refusal && error.status === 401;
+        throw wrongPassword
+          ? new Refusal(401, { code: error.code, message: error.message, fields: { password: error.message } })
+          : error;
+      }),
   );
   useEffect(() => void pendingLink(accounts).then((path) => setLinkWaits(path !== undefined)), [accounts]);
   return (
@@ -109,7 +119,9 @@ function CredentialsForm(): ReactElement {
           setMode(other);
         }}
       />
-      {mode === "login" ? <Button small kind="link" label="Forgot your password?" onPress={() => navigation.navigate("ForgotPassword")} /> : null}
+      {mode === "login" ? (
+        <Button small kind="link" label="Forgot your password?" onPress={() => navigation.navigate("ForgotPassword")} />
+      ) : null}
     </Column>
   );
 }

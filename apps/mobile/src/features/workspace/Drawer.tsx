@@ -11,9 +11,20 @@ export function Drawer({ onClose, children }: { onClose: () => void; children: R
     Animated.timing(offset, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== "web" }).start();
   }, [offset]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Switch company" onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Switch company"
+      onRequestClose={onClose}
+    >
       <View style={styles.scrim}>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={[StyleSheet.absoluteFill, { left: width }]} />
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { left: width }]}
+        />
         <Animated.View style={{ flex: 1, width, transform: [{ translateX: offset }] }}>{children}</Animated.View>
       </View>
     </Modal>

@@ -18,9 +18,14 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
   const currentId = useCompany().id;
   const { shown, filterBox } = useCompanyFilter(useCompanies().data ?? []);
   const [joining, setJoining] = useState(false);
-  const choose = (companyId: string): unknown => (companyId === currentId ? onClose() : open({ name: "Workspace", params: { companyId } }));
+  const choose = (companyId: string): unknown =>
+    companyId === currentId ? onClose() : open({ name: "Workspace", params: { companyId } });
   return (
-    <View role="navigation" aria-label="Your companies" style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      aria-label="Your companies"
+      style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <Text role="heading" aria-level={2} variant="header" style={styles.title}>
         Your companies
       </Text>
@@ -37,7 +42,11 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
         )}
       />
       <View style={styles.foot}>
-        <ListRow icon="building" title="All companies" onPress={() => navigation.popTo("Home", { screen: "Companies" })} />
+        <ListRow
+          icon="building"
+          title="All companies"
+          onPress={() => navigation.popTo("Home", { screen: "Companies" })}
+        />
         <ListRow icon="ticket" title="Enter code" onPress={() => setJoining(true)} />
       </View>
       <EnterCodeSheet visible={joining} onClose={() => setJoining(false)} />

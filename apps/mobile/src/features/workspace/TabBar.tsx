@@ -28,7 +28,13 @@ export function TabBar({ state, descriptors, navigation }: MaterialTopTabBarProp
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, wide && styles.wideTab, index === state.index && styles.selected]}
           >
-            <Text variant="secondary" bold color={index === state.index ? "onHeader" : "onHeaderMuted"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="secondary"
+              bold
+              color={index === state.index ? "onHeader" : "onHeaderMuted"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {descriptors[key]?.options.title}
             </Text>
             {marks[name]}
@@ -43,7 +49,17 @@ export function TabBar({ state, descriptors, navigation }: MaterialTopTabBarProp
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: "row", backgroundColor: colors.header },
-  tab: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderBottomWidth: 3, borderBottomColor: "transparent" },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderBottomWidth: 3,
+    borderBottomColor: "transparent",
+  },
   wideTab: { flexGrow: 0, paddingHorizontal: space.xxl },
   selected: { borderBottomColor: colors.onHeader },
 }));

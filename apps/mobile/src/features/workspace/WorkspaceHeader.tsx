@@ -52,8 +52,33 @@ export function WorkspaceHeader({ onSwitch }: { onSwitch?: () => void }): ReactE
 
 const useStyles = themedStyles((colors) => ({
   middle: { flex: 1, flexDirection: "row" },
-  company: { flexShrink: 1, minHeight: size.touch, flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.xs, borderRadius: radius.button },
+  company: {
+    flexShrink: 1,
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.button,
+  },
   name: { flexShrink: 1 },
-  dot: { position: "absolute", top: 2, left: 26, width: 13, height: 13, borderRadius: 7, borderWidth: 2, borderColor: colors.header, backgroundColor: colors.danger },
-  me: { width: size.touch, height: size.touch, alignItems: "center", justifyContent: "center", marginRight: space.xs, borderRadius: radius.button },
+  dot: {
+    position: "absolute",
+    top: 2,
+    left: 26,
+    width: 13,
+    height: 13,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.header,
+    backgroundColor: colors.danger,
+  },
+  me: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: space.xs,
+    borderRadius: radius.button,
+  },
 }));

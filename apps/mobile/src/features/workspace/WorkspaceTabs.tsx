@@ -29,7 +29,12 @@ export function WorkspaceTabs({ companyId, tab }: { companyId: string; tab?: Wor
     navigation.setParams({ tab: name });
   };
   return (
-    <Tabs.Navigator initialRouteName={first} backBehavior="none" tabBar={(props) => <TabBar {...props} />} screenOptions={{ lazy: true, animationEnabled: false }}>
+    <Tabs.Navigator
+      initialRouteName={first}
+      backBehavior="none"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ lazy: true, animationEnabled: false }}
+    >
       {workspaceTabs.map((name) => {
         const { title, Content } = tabs[name];
         return (
