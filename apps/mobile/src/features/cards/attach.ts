@@ -1,3 +1,39 @@
-import type { Session } from "../../session";
+import type { Member, ProfileCard } from "@partners/contracts/cards";
+import type { Page } from "@partners/contracts/common";
+import type { InfiniteData } from "@tanstack/react-query";
+import { throttle } from "es-toolkit/function";
+import { companyKey, refetch, type Session } from "../../session";
 
-export function attachCards(_session: Session): void {}
+const REFRESH_PAUSE_MS = 1000;
+
+function applyCard({ queryClient }: Session, card: ProfileCard): void {
+  const single = companyKey(card.companyId, "people", "card", card.id);
+  const list = companyKey(card.companyId, "people", "list");
+  const changed = (member: Member): Member => (member.id === card.id ? { ...member, ...card } : member);
+  // An answer that is still on its way may be older than this event.
+  for (const queryKey of [single, list]) void refetch(queryClient, { queryKey, fetchStatus: "fetching" });
+  queryClient.setQueryData<Member | null>(single, (member) => (member ? changed(member) : undefined));
+  queryClient.setQueryData<InfiniteData<Page<Member>>>(
+    list,
+    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(changed) })) },
+  );
+}
+
+export function attachCards(session: Session): void {
+  const { socket, queryClient, signal } = session;
+  const outdated = new Set<string>();
+  // A company that invites hundreds at once must not make each member reload the list hundreds of times.
+  const refresh = throttle(
+    () => {
+      for (const companyId of outdated) void refetch(queryClient, { queryKey: companyKey(companyId, "people") });
+      outdated.clear();
+    },
+    REFRESH_PAUSE_MS,
+    { signal },
+  );
+  socket.on("card.updated", ({ card }) => applyCard(session, card));
+  socket.on("teams.changed", ({ companyId }) => {
+    outdated.add(companyId);
+    refresh();
+  });
+}
