@@ -1,4 +1,4 @@
-import type { Command, Forwarder, ForwarderEvents, Report } from "./forwarder";
+import { type Command, failure, type Forwarder, type ForwarderEvents, type Report } from "./forwarder";
 
 const SHUNNED_MS = 10_000;
 
@@ -43,8 +43,11 @@ export class Pool {
       this.roomOfSession.set(command.session, roomId);
     }
     if (!sessions.has(command.session)) return;
-    member.forwarder ??= this.start(member);
-    member.forwarder.send(command);
+    try {
+      (member.forwarder ??= this.start(member)).send(command);
+    } catch (error) {
+      queueMicrotask(() => this.events.onReport(roomId, { ...failure(error), session: command.session }));
+    }
     if (command.type === "close") {
       sessions.delete(command.session);
       this.roomOfSession.delete(command.session);
