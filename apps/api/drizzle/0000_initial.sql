@@ -28,6 +28,22 @@ CREATE TABLE "verified_emails" (
 	CONSTRAINT "verified_emails_user_id_email_pk" PRIMARY KEY("user_id","email")
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"uploaded_by" text NOT NULL,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"storage_key" text,
+	"thumbnail" jsonb,
+	"carrier_id" text,
+	"position" integer,
+	"team_id" text,
+	"card_ids" text[],
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
@@ -90,6 +106,8 @@ CREATE TABLE "teams" (
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verified_emails" ADD CONSTRAINT "verified_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_keys" ADD CONSTRAINT "company_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -101,6 +119,9 @@ CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "verified_emails_email_index" ON "verified_emails" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "attachments_carrier_id_index" ON "attachments" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "attachments_team_id_index" ON "attachments" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "attachments_unused" ON "attachments" USING btree ("created_at") WHERE "attachments"."carrier_id" is null;--> statement-breakpoint
 CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id",lower("display_name"),"id");--> statement-breakpoint
 CREATE INDEX "cards_access_ends_at_index" ON "cards" USING btree ("access_ends_at") WHERE "cards"."access_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint

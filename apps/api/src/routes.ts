@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/routes";
+import { attachmentRoutes } from "./attachments/routes";
 import { cardRoutes } from "./cards/routes";
 import { companyRoutes } from "./companies/routes";
 import { hostRoutes } from "./hosts/routes";
@@ -12,6 +13,7 @@ export const routers = [
   companyRoutes,
   cardRoutes,
   imageRoutes,
+  attachmentRoutes,
   // One router a line.
 ] as const;
 

@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { Refusal } from "../http/refusal";
 import { newId } from "../secrets";
@@ -8,12 +8,13 @@ const isDiskFull = (error: unknown): boolean =>
   error instanceof Error && "code" in error && (error.code === "ENOSPC" || error.code === "EDQUOT");
 
 export function diskStorage(root: string): Storage {
+  const unfinished = join(root, "unfinished");
   return {
     async write(key, source) {
       const path = join(root, key);
-      const partial = `${path}.${newId()}.partial`;
+      const partial = join(unfinished, newId());
       try {
-        await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+        for (const parent of [unfinished, dirname(path)]) await mkdir(parent, { recursive: true, mode: 0o700 });
         await using file = await open(partial, "wx", 0o600);
         await writeFile(file, source);
         await file.sync();
@@ -31,5 +32,12 @@ export function diskStorage(root: string): Storage {
       return range ? file.slice(range.start, range.end) : file;
     },
     remove: (key) => rm(join(root, key), { force: true }),
+    async clearUnfinished(olderThan) {
+      for (const name of await readdir(unfinished).catch(() => [])) {
+        const path = join(unfinished, name);
+        const written = await stat(path).catch(() => undefined);
+        if (written && written.mtime < olderThan) await rm(path, { force: true });
+      }
+    },
   };
 }

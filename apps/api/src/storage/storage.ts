@@ -5,4 +5,6 @@ export interface Storage {
   /** A body for a response, read as it is sent. `end` is exclusive. */
   read(key: string, range?: { start: number; end: number }): Promise<Blob | ReadableStream | undefined>;
   remove(key: string): Promise<void>;
+  /** Drops what writes left behind when their process was killed. */
+  clearUnfinished?(olderThan: Date): Promise<void>;
 }
