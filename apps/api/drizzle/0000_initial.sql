@@ -89,6 +89,46 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "replies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"author_card_id" text NOT NULL,
+	"client_id" text,
+	"body" text NOT NULL,
+	"seq" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"topic_id" text NOT NULL,
+	"parent_reply_id" text,
+	CONSTRAINT "replies_in_order" UNIQUE("topic_id","seq"),
+	CONSTRAINT "replies_once" UNIQUE("topic_id","author_card_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "topic_reads" (
+	"card_id" text NOT NULL,
+	"topic_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	CONSTRAINT "topic_reads_card_id_topic_id_pk" PRIMARY KEY("card_id","topic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"author_card_id" text NOT NULL,
+	"client_id" text,
+	"body" text NOT NULL,
+	"seq" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"team_id" text NOT NULL,
+	"title" text NOT NULL,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"last_activity_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "topics_once" UNIQUE("team_id","author_card_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "team_members" (
 	"team_id" text NOT NULL,
 	"card_id" text NOT NULL,
@@ -112,6 +152,10 @@ ALTER TABLE "cards" ADD CONSTRAINT "cards_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_keys" ADD CONSTRAINT "company_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_reads" ADD CONSTRAINT "topic_reads_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_reads" ADD CONSTRAINT "topic_reads_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -125,5 +169,7 @@ CREATE INDEX "attachments_unused" ON "attachments" USING btree ("created_at") WH
 CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id",lower("display_name"),"id");--> statement-breakpoint
 CREATE INDEX "cards_access_ends_at_index" ON "cards" USING btree ("access_ends_at") WHERE "cards"."access_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "topic_reads_topic_id_index" ON "topic_reads" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "topics_team_id_last_activity_at_id_index" ON "topics" USING btree ("team_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "team_members_card_id_team_id_index" ON "team_members" USING btree ("card_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_by_name" ON "teams" USING btree ("company_id",lower("name"));

@@ -4,6 +4,7 @@ import { cardRoutes } from "./cards/routes";
 import { companyRoutes } from "./companies/routes";
 import { hostRoutes } from "./hosts/routes";
 import { invitationRoutes } from "./invitations/routes";
+import { postRoutes } from "./posts/routes";
 import { imageRoutes } from "./storage/images";
 
 export const routers = [
@@ -14,6 +15,7 @@ export const routers = [
   cardRoutes,
   imageRoutes,
   attachmentRoutes,
+  postRoutes,
   // One router a line.
 ] as const;
 

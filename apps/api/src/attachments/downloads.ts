@@ -1,12 +1,14 @@
 import type { Download } from "@partners/contracts/attachments";
 import { create as contentDisposition } from "content-disposition";
-import parseRange from "range-parser";
+import { parse as parseRange } from "range-parser";
 import { found, Refusal } from "../http/refusal";
 import type { Parts } from "../parts";
 import { readableAttachment } from "./access";
 import { followLink, signLink } from "./links";
 import { thumbnailKey } from "./schema";
 import { attachmentView } from "./views";
+
+const UNSATISFIABLE = -1;
 
 export async function describeDownload(parts: Parts, userId: string, attachmentId: string): Promise<Download> {
   const { attachment, cardId } = await readableAttachment(parts, { userId }, attachmentId);
@@ -19,9 +21,10 @@ export async function describeDownload(parts: Parts, userId: string, attachmentI
 
 /** A malformed header, or one with several ranges, is answered with the whole file, as HTTP allows. */
 function askedRange(header: string | undefined, size: number): { start: number; end: number } | undefined {
-  const ranges = header ? parseRange(size, header, { combine: true }) : -2;
-  if (ranges === -1) throw new Refusal(416, "bad_range", `The file has ${size} bytes`);
-  const [range, another] = ranges === -2 || ranges.type !== "bytes" ? [] : ranges;
+  const { code, type, ranges } = parseRange(size, header ?? "");
+  if (type !== "bytes") return undefined;
+  if (code === UNSATISFIABLE) throw new Refusal(416, "bad_range", `The file has ${size} bytes`);
+  const [range, another] = ranges;
   return range && !another ? { start: range.start, end: range.end + 1 } : undefined;
 }
 

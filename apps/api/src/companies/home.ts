@@ -6,6 +6,7 @@ import { ownCardView } from "../cards/views";
 import { readCursor, toPage } from "../http/paging";
 import { found } from "../http/refusal";
 import type { Parts } from "../parts";
+import { lastPostFor, unreadTopicsOf } from "../posts/unread";
 import { teamMembers, teams } from "../teams/schema";
 import { companies } from "./schema";
 import { companyProfileView } from "./views";
@@ -20,9 +21,9 @@ async function memberships(parts: Parts, userId: string, matching: SQL | undefin
         select coalesce(json_agg(json_build_object('id', team.id, 'name', team.name) order by lower(team.name)), '[]')
         from ${teamMembers} place join ${teams} team on team.id = place.team_id where place.card_id = ${cards.id})`,
       unreadMessages: sql<number>`0`,
-      unreadTopics: sql<number>`0`,
+      unreadTopics: unreadTopicsOf(cards.id),
       liveMeetings: sql<number>`0`,
-      lastActivityAt: sql`greatest(${cards.joinedAt})`.mapWith(cards.joinedAt),
+      lastActivityAt: sql`greatest(${cards.joinedAt}, ${lastPostFor(cards.id)})`.mapWith(cards.joinedAt),
     })
     .from(cards)
     .innerJoin(companies, eq(companies.id, cards.companyId))

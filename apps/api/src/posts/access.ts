@@ -1,0 +1,53 @@
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { cards, type CardRow } from "../cards/schema";
+import type { Work } from "../db/work";
+import { conflict, forbidden, found } from "../http/refusal";
+import type { Parts } from "../parts";
+import { teamMembers } from "../teams/schema";
+import { replies, topicReads, topics, type ReplyRow, type TopicRow } from "./schema";
+
+/** Of a topic joined to a place in its team. What happened before one joined the team is not news. */
+export const isUnread = sql<boolean>`(${topics.lastActivityAt} >= ${teamMembers.joinedAt} and not ${topics.deleted}
+  and not exists (
+    select from ${topicReads} seen
+    where seen.card_id = ${teamMembers.cardId} and seen.topic_id = ${topics.id} and seen.seq >= ${topics.seq}))`;
+
+export interface TopicAccess {
+  topic: TopicRow;
+  card: CardRow;
+  unread: boolean;
+}
+
+const topicsOf = ({ db }: Parts, userId: string, matching: SQL) =>
+  db
+    .select({ topic: topics, card: cards, unread: isUnread })
+    .from(topics)
+    .innerJoin(cards, and(eq(cards.companyId, topics.companyId), eq(cards.userId, userId)))
+    .innerJoin(teamMembers, and(eq(teamMembers.teamId, topics.teamId), eq(teamMembers.cardId, cards.id)))
+    .where(matching);
+
+export const readableTopic = async (parts: Parts, userId: string, topicId: string): Promise<TopicAccess> =>
+  found((await topicsOf(parts, userId, eq(topics.id, topicId)))[0], "Topic");
+
+/** Writes to a topic and to its replies take turns. */
+export const lockedTopic = async (work: Work, userId: string, topicId: string): Promise<TopicAccess> =>
+  found((await topicsOf(work, userId, eq(topics.id, topicId)).for("no key update", { of: topics }))[0], "Topic");
+
+export async function lockedReply(
+  work: Work,
+  userId: string,
+  replyId: string,
+): Promise<TopicAccess & { reply: ReplyRow }> {
+  const holder = work.db.select({ id: replies.topicId }).from(replies).where(eq(replies.id, replyId));
+  const [access] = await topicsOf(work, userId, inArray(topics.id, holder)).for("no key update", { of: topics });
+  const [reply] = await work.db.select().from(replies).where(eq(replies.id, replyId));
+  return { ...found(access, "Reply"), reply: found(reply, "Reply") };
+}
+
+export function requireAuthor(post: TopicRow | ReplyRow, card: CardRow): void {
+  if (post.authorCardId !== card.id) throw forbidden("Only the author can change this");
+}
+
+export function requireStanding(post: TopicRow | ReplyRow): void {
+  if (post.deleted) throw conflict("deleted", "This has been deleted");
+}
