@@ -1,0 +1,37 @@
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { found } from "../http/refusal";
+import { sharesTeam } from "../memberships/access";
+import type { Parts } from "../parts";
+import { channelMembers, channels } from "./schema";
+
+/** A direct chat is read-only once its two cards share no team. */
+export const isWritable: SQL<boolean> = sql`(channels.pair is null or ${sharesTeam(sql`channels.pair[1]`, sql`channels.pair[2]`)})`;
+
+/** The user ids to which a channel's events go. */
+export const audienceOf = (channelId: SQL): SQL<string[]> =>
+  sql`(select json_agg(reader.user_id) from ${channelMembers} reader where reader.channel_id = ${channelId})`;
+
+export interface ChannelAccess {
+  companyId: string;
+  cardId: string;
+  writable: boolean;
+  audience: string[];
+}
+
+const accessQuery = ({ db }: Parts) =>
+  db
+    .select({
+      companyId: channels.companyId,
+      cardId: channelMembers.cardId,
+      writable: isWritable,
+      audience: audienceOf(sql`channels.id`),
+    })
+    .from(channelMembers)
+    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
+    .where(and(eq(channels.id, sql.placeholder("channelId")), eq(channelMembers.userId, sql.placeholder("userId"))))
+    .prepare("channel_access");
+
+export async function ownChannel(parts: Parts, userId: string, channelId: string): Promise<ChannelAccess> {
+  const [access] = await parts.once(accessQuery).execute({ userId, channelId });
+  return found(access, "Chat");
+}

@@ -1,0 +1,96 @@
+import type { Channel } from "@partners/contracts/chats";
+import { Id, type Page, type PageQuery } from "@partners/contracts/common";
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
+import type { CardRow } from "../cards/schema";
+import { only } from "../db/columns";
+import { transact } from "../db/work";
+import { readCursor, toPage } from "../http/paging";
+import { invalid } from "../http/refusal";
+import { lockMemberships, ownCard, visibleCard } from "../memberships/access";
+import type { Parts } from "../parts";
+import { teamMembers } from "../teams/schema";
+import { channelMembers, channels, messages } from "./schema";
+import { seenSeq, unreadInChannel } from "./unread";
+import { loadFiles, messageView } from "./views";
+
+async function channelsOf(parts: Parts, card: CardRow, matching: SQL | undefined, limit: number): Promise<Channel[]> {
+  const rows = await parts.db
+    .select({
+      channel: channels,
+      last: messages,
+      unread: unreadInChannel,
+      readSeq: seenSeq,
+      memberIds: sql<string[]>`coalesce(
+        channels.pair, array(select card_id from ${teamMembers} where team_id = channels.team_id))`,
+      sharedTeamIds: sql<string[]>`array(
+        select team_id from ${teamMembers} one join ${teamMembers} other using (team_id)
+        where one.card_id = channels.pair[1] and other.card_id = channels.pair[2] order by team_id)`,
+    })
+    .from(channelMembers)
+    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
+    .leftJoin(messages, and(eq(messages.channelId, channels.id), eq(messages.seq, channels.lastSeq)))
+    .where(and(eq(channelMembers.cardId, card.id), matching))
+    .orderBy(channelMembers.channelId)
+    .limit(limit);
+  const views = rows.map(
+    ({ channel, last, unread, readSeq, memberIds, sharedTeamIds }): Channel => ({
+      id: channel.id,
+      companyId: channel.companyId,
+      kind: channel.teamId ? "team" : "direct",
+      teamId: channel.teamId,
+      teamIds: channel.teamId ? [channel.teamId] : sharedTeamIds,
+      memberIds,
+      readOnly: !channel.teamId && sharedTeamIds.length === 0,
+      unread,
+      readSeq,
+      lastMessage: last && messageView(last, channel.companyId),
+      lastActivityAt: channel.lastActivityAt.toISOString(),
+    }),
+  );
+  await loadFiles(
+    parts,
+    views.flatMap((channel) => channel.lastMessage ?? []),
+  );
+  return views;
+}
+
+/** Pages are cut by id, which activity cannot reorder. Within a page the most recent activity comes first. */
+export async function listChannels(
+  parts: Parts,
+  userId: string,
+  companyId: string,
+  query: PageQuery,
+): Promise<Page<Channel>> {
+  const card = await ownCard(parts, userId, companyId);
+  const after = readCursor(query.cursor, Id);
+  const rows = await channelsOf(parts, card, after ? gt(channelMembers.channelId, after) : undefined, query.limit + 1);
+  const page = toPage(
+    rows,
+    query.limit,
+    (channel) => channel.id,
+    (channel) => channel,
+  );
+  page.items.sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
+  return page;
+}
+
+/** Finds or makes the one chat between two cards. */
+export function openDirectChannel(parts: Parts, userId: string, companyId: string, cardId: string): Promise<Channel> {
+  return transact(parts, async (work) => {
+    await lockMemberships(work, companyId);
+    const own = await ownCard(work, userId, companyId);
+    if (cardId === own.id) throw invalid({ cardId: "Choose somebody other than yourself" });
+    const other = await visibleCard(work, own, cardId);
+    const pair = [own.id, other.id].sort();
+    const [made] = await work.db
+      .insert(channels)
+      .values({ companyId, pair, lastActivityAt: work.now })
+      .onConflictDoNothing()
+      .returning();
+    if (made) {
+      const members = [own, other].map((card) => ({ channelId: made.id, userId: card.userId, cardId: card.id }));
+      await work.db.insert(channelMembers).values(members);
+    }
+    return only(await channelsOf(work, own, eq(channels.pair, pair), 1));
+  });
+}
