@@ -88,13 +88,19 @@ test("three messages in another company count there, across a restart, until rea
   const socket = await ann.connect();
   for (const text of ["a", "b", "c"]) await say(socket, channel, text);
   await server.restart();
-  expect(await counts()).toEqual([[host.id, 3], [other.id, 0]]);
+  expect(await counts()).toEqual([
+    [host.id, 3],
+    [other.id, 0],
+  ]);
   const [phone, laptop] = [await bob.connect(), await (await bob.secondDevice()).connect()];
   await say(laptop, channel, "seen");
   laptop.send({ type: "read", channelId: channel.id, seq: 3 });
   await phone.next("read");
   expect(seqs(phone.ofType("message.new").map((event) => event.message))).toEqual([4]);
-  expect(await counts()).toEqual([[host.id, 0], [other.id, 0]]);
+  expect(await counts()).toEqual([
+    [host.id, 0],
+    [other.id, 0],
+  ]);
 });
 
 test("only the sender deletes, which leaves a placeholder and kills the file's link", async () => {

@@ -63,6 +63,38 @@ CREATE TABLE "cards" (
 	CONSTRAINT "cards_one_per_company" UNIQUE("user_id","company_id")
 );
 --> statement-breakpoint
+CREATE TABLE "channel_members" (
+	"channel_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"card_id" text NOT NULL,
+	"start_seq" integer DEFAULT 0 NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "channel_members_channel_id_user_id_pk" PRIMARY KEY("channel_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"team_id" text,
+	"pair" text[],
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_activity_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "channels_one_per_team" UNIQUE("team_id"),
+	CONSTRAINT "channels_one_per_pair" UNIQUE("pair")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"channel_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_card_id" text NOT NULL,
+	"client_id" text NOT NULL,
+	"text" text,
+	"attachment_ids" text[],
+	"deleted" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -150,6 +182,11 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_company_id_companies_id_fk
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_keys" ADD CONSTRAINT "company_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -168,6 +205,10 @@ CREATE INDEX "attachments_team_id_index" ON "attachments" USING btree ("team_id"
 CREATE INDEX "attachments_unused" ON "attachments" USING btree ("created_at") WHERE "attachments"."carrier_id" is null;--> statement-breakpoint
 CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id",lower("display_name"),"id");--> statement-breakpoint
 CREATE INDEX "cards_access_ends_at_index" ON "cards" USING btree ("access_ends_at") WHERE "cards"."access_ends_at" is not null;--> statement-breakpoint
+CREATE INDEX "channel_members_card_id_channel_id_index" ON "channel_members" USING btree ("card_id","channel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("channel_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_card_id","channel_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_deleted" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."deleted";--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "topic_reads_topic_id_index" ON "topic_reads" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "topics_team_id_last_activity_at_id_index" ON "topics" USING btree ("team_id","last_activity_at","id");--> statement-breakpoint

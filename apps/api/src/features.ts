@@ -1,5 +1,6 @@
 import { accountsFeature } from "./accounts/feature";
 import { attachmentsFeature } from "./attachments/feature";
+import { chatsFeature } from "./chats/feature";
 import type { Feature } from "./feature";
 import { mailFeature } from "./mail/outbox";
 import { discardJob } from "./storage/discard";
@@ -9,5 +10,6 @@ export const features: readonly Feature[] = [
   accountsFeature,
   mailFeature,
   attachmentsFeature,
+  chatsFeature,
   // One feature a line.
 ];

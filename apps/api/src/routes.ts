@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts/routes";
 import { attachmentRoutes } from "./attachments/routes";
 import { cardRoutes } from "./cards/routes";
+import { chatRoutes } from "./chats/routes";
 import { companyRoutes } from "./companies/routes";
 import { hostRoutes } from "./hosts/routes";
 import { invitationRoutes } from "./invitations/routes";
@@ -16,6 +17,7 @@ export const routers = [
   imageRoutes,
   attachmentRoutes,
   postRoutes,
+  chatRoutes,
   // One router a line.
 ] as const;
 

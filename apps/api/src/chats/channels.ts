@@ -32,21 +32,19 @@ async function channelsOf(parts: Parts, card: CardRow, matching: SQL | undefined
     .where(and(eq(channelMembers.cardId, card.id), matching))
     .orderBy(channelMembers.channelId)
     .limit(limit);
-  const views = rows.map(
-    ({ channel, last, unread, readSeq, memberIds, sharedTeamIds }): Channel => ({
-      id: channel.id,
-      companyId: channel.companyId,
-      kind: channel.teamId ? "team" : "direct",
-      teamId: channel.teamId,
-      teamIds: channel.teamId ? [channel.teamId] : sharedTeamIds,
-      memberIds,
-      readOnly: !channel.teamId && sharedTeamIds.length === 0,
-      unread,
-      readSeq,
-      lastMessage: last && messageView(last, channel.companyId),
-      lastActivityAt: channel.lastActivityAt.toISOString(),
-    }),
-  );
+  const views = rows.map(({ channel, last, unread, readSeq, memberIds, sharedTeamIds }): Channel => ({
+    id: channel.id,
+    companyId: channel.companyId,
+    kind: channel.teamId ? "team" : "direct",
+    teamId: channel.teamId,
+    teamIds: channel.teamId ? [channel.teamId] : sharedTeamIds,
+    memberIds,
+    readOnly: !channel.teamId && sharedTeamIds.length === 0,
+    unread,
+    readSeq,
+    lastMessage: last && messageView(last, channel.companyId),
+    lastActivityAt: channel.lastActivityAt.toISOString(),
+  }));
   await loadFiles(
     parts,
     views.flatMap((channel) => channel.lastMessage ?? []),

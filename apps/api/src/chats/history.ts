@@ -23,7 +23,11 @@ function historyQuery({ db }: Parts) {
     .select({ ...getTableColumns(messages), companyId })
     .from(messages)
     .where(
-      and(sql`${companyId} is not null`, eq(messages.channelId, channelId), lt(messages.seq, sql.placeholder("before"))),
+      and(
+        sql`${companyId} is not null`,
+        eq(messages.channelId, channelId),
+        lt(messages.seq, sql.placeholder("before")),
+      ),
     )
     .orderBy(desc(messages.seq))
     .limit(sql.placeholder("limit"))

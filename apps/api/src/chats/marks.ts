@@ -34,7 +34,8 @@ function markQuery({ db }: Parts) {
 export async function markRead(parts: Parts, userId: string, channelId: string, seq: number): Promise<void> {
   const { companyId, cardId, writable, audience } = await ownChannel(parts, userId, channelId);
   const [moved] = await parts.once(markQuery).execute({ userId, channelId, seq });
-  if (moved) parts.hub.publish(writable ? audience : [userId], { type: "read", companyId, channelId, cardId, ...moved });
+  if (moved)
+    parts.hub.publish(writable ? audience : [userId], { type: "read", companyId, channelId, cardId, ...moved });
 }
 
 const MarkCursor = z.tuple([z.int32(), Id]);

@@ -12,7 +12,11 @@ const tags = ["Chats"];
 export const chatRoutes = router()
   .openapi(
     createRoute({
-      method: "get", path: "/companies/{id}/channels", tags, summary: "Your team channels and direct chats", ...asPerson,
+      method: "get",
+      path: "/companies/{id}/channels",
+      tags,
+      summary: "Your team channels and direct chats",
+      ...asPerson,
       request: { params: IdParam, query: PageQuery },
       responses: answers(pageOf(Channel)),
     }),
@@ -20,15 +24,24 @@ export const chatRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "post", path: "/companies/{id}/channels", tags, summary: "Open the direct chat with a card that shares a team with you", ...asPerson,
+      method: "post",
+      path: "/companies/{id}/channels",
+      tags,
+      summary: "Open the direct chat with a card that shares a team with you",
+      ...asPerson,
       request: { params: IdParam, body: jsonBody(DirectChannelInput) },
       responses: answers(Channel),
     }),
-    async (c) => c.json(await openDirectChannel(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").cardId), 200),
+    async (c) =>
+      c.json(await openDirectChannel(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").cardId), 200),
   )
   .openapi(
     createRoute({
-      method: "get", path: "/channels/{id}/messages", tags, summary: "A channel's messages, newest first", ...asPerson,
+      method: "get",
+      path: "/channels/{id}/messages",
+      tags,
+      summary: "A channel's messages, newest first",
+      ...asPerson,
       request: { params: IdParam, query: PageQuery },
       responses: answers(pageOf(Message)),
     }),
@@ -36,7 +49,11 @@ export const chatRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "get", path: "/channels/{id}/reads", tags, summary: "How far a channel's members have read, furthest first", ...asPerson,
+      method: "get",
+      path: "/channels/{id}/reads",
+      tags,
+      summary: "How far a channel's members have read, furthest first",
+      ...asPerson,
       request: { params: IdParam, query: PageQuery },
       responses: answers(pageOf(ReadMark)),
     }),
@@ -44,7 +61,11 @@ export const chatRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "delete", path: "/messages/{id}", tags, summary: "Delete your message, leaving a placeholder", ...asPerson,
+      method: "delete",
+      path: "/messages/{id}",
+      tags,
+      summary: "Delete your message, leaving a placeholder",
+      ...asPerson,
       request: { params: IdParam },
       responses: answers(Message),
     }),

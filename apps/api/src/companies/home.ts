@@ -3,6 +3,7 @@ import type { Company } from "@partners/contracts/companies";
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { cards } from "../cards/schema";
 import { ownCardView } from "../cards/views";
+import { lastMessageAt, unreadMessages } from "../chats/unread";
 import { readCursor, toPage } from "../http/paging";
 import { found } from "../http/refusal";
 import type { Parts } from "../parts";
@@ -20,10 +21,12 @@ async function memberships(parts: Parts, userId: string, matching: SQL | undefin
       teams: sql<Company["teams"]>`(
         select coalesce(json_agg(json_build_object('id', team.id, 'name', team.name) order by lower(team.name)), '[]')
         from ${teamMembers} place join ${teams} team on team.id = place.team_id where place.card_id = ${cards.id})`,
-      unreadMessages: sql<number>`0`,
+      unreadMessages: unreadMessages(cards.id),
       unreadTopics: unreadTopicsOf(cards.id),
       liveMeetings: sql<number>`0`,
-      lastActivityAt: sql`greatest(${cards.joinedAt}, ${lastPostFor(cards.id)})`.mapWith(cards.joinedAt),
+      lastActivityAt: sql`greatest(${cards.joinedAt}, ${lastMessageAt(cards.id)}, ${lastPostFor(cards.id)})`.mapWith(
+        cards.joinedAt,
+      ),
     })
     .from(cards)
     .innerJoin(companies, eq(companies.id, cards.companyId))

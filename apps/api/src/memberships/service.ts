@@ -1,5 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import { cards, type CardRow } from "../cards/schema";
+import { joinTeamChannels, leaveTeamChannel } from "../chats/team-channels";
 import { companies } from "../companies/schema";
 import { isAnyOf, only } from "../db/columns";
 import type { Work } from "../db/work";
@@ -42,6 +43,7 @@ export async function addToTeams(
     .onConflictDoNothing()
     .returning(place);
   if (added.length === 0) return added;
+  await joinTeamChannels(work, added);
   const newcomers = await ownersOfCards(work, distinct(added, "cardId"));
   work.publish(newcomers, { type: "access.changed", companyId, lostTeamIds: [] });
   await announceToTeams(work, companyId, added);
@@ -59,6 +61,7 @@ async function takePlaces(
     .delete(teamMembers)
     .where(and(isAnyOf(teamMembers.cardId, cardIds), teamId ? eq(teamMembers.teamId, teamId) : undefined))
     .returning(place);
+  await leaveTeamChannel(work, cardIds, teamId);
   await announceToTeams(work, companyId, lost);
   return lost;
 }

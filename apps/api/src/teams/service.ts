@@ -1,3 +1,4 @@
+import { createTeamChannels } from "../chats/team-channels";
 import type { Work } from "../db/work";
 import { teams, type TeamRow } from "./schema";
 
@@ -8,5 +9,6 @@ export async function createTeams(work: Work, companyId: string, names: readonly
     .values(names.map((name) => ({ companyId, name, createdAt: work.now })))
     .onConflictDoNothing()
     .returning();
+  await createTeamChannels(work, created);
   return created;
 }
