@@ -8,7 +8,7 @@ import { followLink, signLink } from "./links";
 import { thumbnailKey } from "./schema";
 import { attachmentView } from "./views";
 
-const UNSATISFIABLE = -1;
+const UNSATISFIABLE = 2;
 
 export async function describeDownload(parts: Parts, userId: string, attachmentId: string): Promise<Download> {
   const { attachment, cardId } = await readableAttachment(parts, { userId }, attachmentId);
@@ -23,7 +23,7 @@ export async function describeDownload(parts: Parts, userId: string, attachmentI
 function askedRange(header: string | undefined, size: number): { start: number; end: number } | undefined {
   const { code, type, ranges } = parseRange(size, header ?? "");
   if (type !== "bytes") return undefined;
-  if (code === UNSATISFIABLE) throw new Refusal(416, "bad_range", `The file has ${size} bytes`);
+  if (code === UNSATISFIABLE && ranges.length === 0) throw new Refusal(416, "bad_range", `The file has ${size} bytes`);
   const [range, another] = ranges;
   return range && !another ? { start: range.start, end: range.end + 1 } : undefined;
 }

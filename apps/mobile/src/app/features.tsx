@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { attachAccount } from "../features/account/attach";
+import { attachFiles } from "../features/attachments/attach";
 import { attachCall } from "../features/call/attach";
 import { CallOverlay } from "../features/call/CallOverlay";
 import { attachCards } from "../features/cards/attach";
@@ -21,6 +22,7 @@ const attachments = [
   attachAccount,
   attachCall,
   attachCards,
+  attachFiles,
   attachChats,
   attachInvitations,
   attachMeetings,
