@@ -61,7 +61,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       }
       await prepare?.(context);
       const page = await context.newPage();
-      await page.goto(`/app/${path}`);
+      expect((await page.goto(`/app/${path}`))?.status()).toBe(200);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
