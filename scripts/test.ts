@@ -24,7 +24,7 @@ await runSteps([
   {
     name: "server",
     alone: true,
-    programs: ["postgres"],
+    programs: ["postgres", "chromium"],
     command: (args) => [
       ..."bun test --parallel --timeout=30000 --only-failures".split(" "),
       ...notForBun.map((pattern) => `--path-ignore-patterns=${pattern}`),

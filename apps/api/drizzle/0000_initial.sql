@@ -110,6 +110,12 @@ CREATE TABLE "company_keys" (
 	CONSTRAINT "company_keys_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
+CREATE TABLE "rate_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"spent" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
@@ -210,6 +216,7 @@ CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("channel_id",
 CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_card_id","channel_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_deleted" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."deleted";--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "topic_reads_topic_id_index" ON "topic_reads" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "topics_team_id_last_activity_at_id_index" ON "topics" USING btree ("team_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "team_members_card_id_team_id_index" ON "team_members" USING btree ("card_id","team_id");--> statement-breakpoint

@@ -1,17 +1,24 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
+import type { MiddlewareHandler } from "hono";
 import { authenticate } from "./accounts/access-tokens";
 import { limitBodiesExcept } from "./http/body-limits";
 import { answerError } from "./http/faults";
 import { notFound, Refusal } from "./http/refusal";
 import { router, type Routing } from "./http/router";
 import { routers } from "./routes";
+import { healthRoutes } from "./site/health";
+import { referenceRoutes } from "./site/reference";
+import { securityHeaders } from "./site/security-headers";
+import { webAppRoutes } from "./site/web-app";
 
 const OWN_BODY_LIMIT =
   /^\/(uploads\/[^/]+|companies\/[^/]+\/card\/photo|host\/company\/logo|host\/invitations\/import)$/;
 const SOCKETS_PER_PERSON = 50;
 
-export function createApp(): OpenAPIHono<Routing> {
+export function createApp(publicUrl: string, timeRequests?: MiddlewareHandler): OpenAPIHono<Routing> {
   const app = router();
+  if (timeRequests) app.use(timeRequests);
+  app.use(securityHeaders(publicUrl));
   app.use(limitBodiesExcept(OWN_BODY_LIMIT));
   for (const feature of routers) app.route("/", feature as OpenAPIHono<Routing>);
 
@@ -27,7 +34,13 @@ export function createApp(): OpenAPIHono<Routing> {
   for (const scheme of ["accessToken", "companyKey", "operatorKey"]) {
     app.openAPIRegistry.registerComponent("securitySchemes", scheme, { type: "http", scheme: "bearer" });
   }
-  app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "Business Partner Messaging", version: "1" } });
+  const about = { openapi: "3.1.0", info: { title: "Business Partner Messaging", version: "1" } };
+  app.route("/", healthRoutes);
+  app.route(
+    "/",
+    referenceRoutes(() => app.getOpenAPI31Document(about)),
+  );
+  app.route("/", webAppRoutes(publicUrl));
 
   app.notFound((c) => answerError(notFound("Route"), c));
   app.onError(answerError);

@@ -2,11 +2,12 @@ import { accountsFeature } from "./accounts/feature";
 import { attachmentsFeature } from "./attachments/feature";
 import { chatsFeature } from "./chats/feature";
 import type { Feature } from "./feature";
+import { rateCountsSweep } from "./http/shared-rate-limits";
 import { mailFeature } from "./mail/outbox";
 import { discardJob } from "./storage/discard";
 
 export const features: readonly Feature[] = [
-  { jobs: [discardJob] },
+  { jobs: [discardJob], sweeps: [rateCountsSweep] },
   accountsFeature,
   mailFeature,
   attachmentsFeature,

@@ -1,13 +1,14 @@
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
-import { limits } from "@partners/contracts/limits";
 import { createApp } from "./app";
-import { connect } from "./db/connect";
+import { connect, type Database } from "./db/connect";
 import { migrateDatabase } from "./db/migrate";
 import { openPrivateCluster } from "./db/private-cluster";
 import { features } from "./features";
+import { addressReader, drain, listen, reachableOrigin } from "./http/listen";
 import { createRateLimits } from "./http/rate-limits";
 import type { HttpParts } from "./http/router";
+import { sharedRateLimits } from "./http/shared-rate-limits";
 import { runJobs } from "./jobs/queue";
 import { runSweeps } from "./jobs/sweeps";
 import { loadKeys } from "./keys";
@@ -17,6 +18,9 @@ import { Hub } from "./realtime/hub";
 import { socketHandler, type SocketData } from "./realtime/socket";
 import type { Settings } from "./settings";
 import { diskStorage } from "./storage/disk";
+import { s3Client, s3Storage } from "./storage/s3";
+import type { Storage } from "./storage/storage";
+import { SetupError, setupStep } from "./system/setup-error";
 
 export interface RunningServer {
   /** Where it listens. */
@@ -26,35 +30,52 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function openOwnCluster(dataDir: string, opened: AsyncDisposableStack): Promise<string> {
+  const cluster = opened.adopt(await openPrivateCluster(dataDir), (open) => open.stop());
+  if (!cluster.borrowed) return cluster.url;
+  throw new SetupError(`Another server is using ${dataDir}. Give each its own DATA_DIR, or both one DATABASE_URL.`);
+}
+
+async function openStorage(settings: Settings): Promise<Storage> {
+  if (!settings.S3_URL) return diskStorage(join(settings.DATA_DIR, "files"));
+  const bucket = s3Client(settings.S3_URL, settings);
+  await setupStep("Cannot read the bucket at S3_URL", () => bucket.list({ maxKeys: 1 }));
+  return s3Storage(bucket);
+}
+
+/** Whatever is opened here is closed in the reverse order, on `stop` or if a later step fails. */
 export async function startServer(settings: Settings, overrides: { clock?: Clock } = {}): Promise<RunningServer> {
   await using opened = new AsyncDisposableStack();
+  const openPool = (url: string, size?: number): Database =>
+    opened.adopt(connect(url, size), ({ client }) => client.end({ timeout: 5 })).db;
   const log = createLog(settings);
-  await mkdir(settings.DATA_DIR, { recursive: true });
-  const databaseUrl =
-    settings.DATABASE_URL ?? opened.adopt(await openPrivateCluster(settings.DATA_DIR), (cluster) => cluster.stop()).url;
-  await migrateDatabase(databaseUrl, log);
-  const { db } = opened.adopt(connect(databaseUrl), ({ client }) => client.end({ timeout: 5 }));
-
-  // Listening comes first, since the address is known only then if the port is 0.
-  const server = Bun.serve<SocketData>({
-    hostname: settings.HOST,
-    port: settings.PORT,
-    maxRequestBodySize: limits.attachmentBytes * 2,
-    idleTimeout: 60,
-    fetch: () => new Response(null, { status: 503 }),
-    websocket: { message() {} },
+  const server = opened.adopt(await listen<SocketData>(settings), (listening) => listening.stop(true));
+  const keys = await setupStep("Cannot use DATA_DIR", async () => {
+    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    return loadKeys(settings);
   });
-  opened.defer(() => server.stop(true));
+  const storage = await openStorage(settings);
+  const databaseUrl = settings.DATABASE_URL ?? (await openOwnCluster(settings.DATA_DIR, opened));
+  await setupStep("Cannot open the database", () => migrateDatabase(databaseUrl, log));
+
+  const hub = new Hub();
+  let rateLimits = createRateLimits(settings);
+  if (settings.DATABASE_URL) {
+    const relay = await hub.joinOthers(databaseUrl, (err) => log.error({ err }, "a relayed signal failed"));
+    opened.defer(() => relay.close());
+    if (settings.RATE_LIMITS === "on") rateLimits = sharedRateLimits(openPool(databaseUrl, 2), rateLimits);
+  }
+  const url = reachableOrigin(server.url);
   const parts = assembleParts({
     settings,
-    publicUrl: new URL(settings.PUBLIC_URL ?? server.url).origin,
-    keys: loadKeys(settings),
+    publicUrl: new URL(settings.PUBLIC_URL ?? url).origin,
+    keys,
     clock: overrides.clock ?? { now: () => new Date() },
     log,
-    db,
-    hub: new Hub(),
-    storage: diskStorage(join(settings.DATA_DIR, "files")),
-    rateLimits: createRateLimits(settings),
+    db: openPool(databaseUrl),
+    hub,
+    storage,
+    rateLimits,
   });
 
   for (const feature of features) {
@@ -66,15 +87,27 @@ export async function startServer(settings: Settings, overrides: { clock?: Clock
   const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
   const sweeper = opened.adopt(runSweeps(parts, sweeps), (running) => running.stop());
 
-  const app = createApp();
+  const metrics =
+    settings.METRICS_PORT === undefined
+      ? undefined
+      : await setupStep("Cannot listen on METRICS_PORT", async () =>
+          (await import("./site/metrics")).serveMetrics(parts),
+        );
+  opened.defer(() => metrics?.stop());
+
+  const app = createApp(parts.publicUrl, metrics?.timeRequests);
   const httpParts: HttpParts = {
     ...parts,
-    addressOf: (request) => server.requestIP(request)?.address ?? "unknown",
+    addressOf: addressReader(server, settings.TRUSTED_PROXIES),
     upgrade: (request, data) => server.upgrade(request, { data }),
   };
   server.reload({ fetch: (request) => app.fetch(request, httpParts), websocket: socketHandler(parts, features) });
-  opened.defer(() => server.stop(true));
+  opened.defer(() => {
+    const drained = drain(server);
+    hub.dropLinks();
+    return drained;
+  });
 
   const running = opened.move();
-  return { url: server.url.origin, parts, sweepNow: () => sweeper.sweepNow(), stop: () => running.disposeAsync() };
+  return { url, parts, sweepNow: () => sweeper.sweepNow(), stop: () => running.disposeAsync() };
 }

@@ -7,6 +7,8 @@ import { findPostgresFolder, handToPostgres, spawnOnCluster } from "./postgres-p
 
 export interface PrivateCluster {
   url: string;
+  /** Another living process runs it. */
+  borrowed: boolean;
   stop(): Promise<void>;
 }
 
@@ -132,7 +134,7 @@ export async function openPrivateCluster(dataDir: string): Promise<PrivateCluste
   if (!borrowed) writeFileSync(ownerFile, String(process.pid));
   const { socketDir } = await ensureRunning(clusterDir, found?.socketDir ?? createSocketDir(), logFile);
   const url = `postgresql://partners@localhost/partners?host=${socketDir}`;
-  if (borrowed) return { url, stop: () => Promise.resolve() };
+  if (borrowed) return { url, borrowed, stop: () => Promise.resolve() };
 
   let restarting: Promise<unknown> | undefined;
   const watch = setInterval(() => {
@@ -144,6 +146,7 @@ export async function openPrivateCluster(dataDir: string): Promise<PrivateCluste
 
   return {
     url,
+    borrowed,
     async stop() {
       clearInterval(watch);
       await restarting;

@@ -1,6 +1,11 @@
 import type { ServerEvent } from "@partners/contracts/events";
 import type * as z from "zod";
 import type { Link } from "./link";
+import { openRelay, type Relay } from "./relay";
+
+type Relayed = { userIds: readonly string[]; linkId?: string; frame: string } | { signal: string; payload: unknown };
+
+const SERVICE_RESTART = 1012;
 
 /** A note from one server to all servers, itself included. */
 export interface Signal<Payload> {
@@ -13,6 +18,38 @@ export class Hub {
   readonly #linksOfUser = new Map<string, Link[]>();
   readonly #listeners = new Map<string, Array<(payload: unknown) => void>>();
   readonly #resets: Array<() => void> = [];
+  #relay: Relay<Relayed> | undefined;
+
+  /** From here on, events and signals also cross to and from the other servers of this database. */
+  async joinOthers(databaseUrl: string, onError: (error: unknown) => void): Promise<Relay<Relayed>> {
+    this.#relay = await openRelay<Relayed>(databaseUrl, {
+      receive: (message) => {
+        try {
+          this.#deliver(message);
+        } catch (error) {
+          onError(error);
+        }
+      },
+      gap: () => {
+        for (const listener of this.#resets) listener();
+        this.dropLinks();
+      },
+    });
+    return this.#relay;
+  }
+
+  hearsOthers(): boolean {
+    return this.#relay?.isListening() ?? true;
+  }
+
+  links(): Link[] {
+    return [...this.#linksOfUser.values()].flat();
+  }
+
+  /** Makes every device reconnect, which is how it catches up. */
+  dropLinks(): void {
+    for (const link of this.links()) link.close(SERVICE_RESTART, "Reconnect");
+  }
 
   add(link: Link): void {
     this.#linksOfUser.set(link.userId, [...this.linksOf(link.userId), link]);
@@ -30,18 +67,34 @@ export class Hub {
   }
 
   publish(userIds: readonly string[], event: ServerEvent): void {
-    const frame = JSON.stringify(event);
-    for (const userId of userIds) for (const link of this.linksOf(userId)) link.sendFrame(frame);
+    this.#send({ userIds, frame: JSON.stringify(event) });
   }
 
   publishToLink(userId: string, linkId: string, event: ServerEvent): void {
-    this.linksOf(userId)
-      .find((link) => link.id === linkId)
-      ?.send(event);
+    const here = this.linksOf(userId).find((link) => link.id === linkId);
+    if (here) here.send(event);
+    else this.#relay?.send({ userIds: [userId], linkId, frame: JSON.stringify(event) });
   }
 
+  /** The payload must survive JSON. */
   signal<Payload>(signal: Signal<Payload>, payload: Payload): void {
-    for (const listener of this.#listeners.get(signal.name) ?? []) listener(payload);
+    this.#send({ signal: signal.name, payload });
+  }
+
+  #send(message: Relayed): void {
+    this.#relay?.send(message);
+    this.#deliver(message);
+  }
+
+  #deliver(message: Relayed): void {
+    if ("signal" in message) {
+      for (const listener of this.#listeners.get(message.signal) ?? []) listener(message.payload);
+      return;
+    }
+    const { userIds, linkId, frame } = message;
+    for (const userId of userIds) {
+      for (const link of this.linksOf(userId)) if (!linkId || link.id === linkId) link.sendFrame(frame);
+    }
   }
 
   onSignal<Payload>(signal: Signal<Payload>, listener: (payload: Payload) => void): void {

@@ -35,7 +35,7 @@ interface Sender {
  * Whatever queued during the last send goes out as one numbered batch, in one transaction, so that its pieces
  * arrive together. A failed batch is sent again under its number. Every server also beats with an empty batch:
  * not hearing its own shows a dead connection, and another's silence shows that it died, perhaps between
- * a commit and telling of it.
+ * a commit and telling of it. A server that hears nobody sends only its beats.
  */
 export async function openRelay<Message>(
   databaseUrl: string,
@@ -54,11 +54,13 @@ export async function openRelay<Message>(
   const outbound = connect();
   let inbound: postgres.Sql | undefined;
   let listening = false;
+  let listeningSince = 0;
   let echoAt = 0;
   let closed = false;
   let queue: string[] = [];
   let queuedLength = 0;
   let batch = 0;
+  let skipped = false;
   let flushing: Promise<void> | undefined;
 
   function hear(notification: string): void {
@@ -66,6 +68,8 @@ export async function openRelay<Message>(
     if (from === self) return void (echoAt = performance.now());
     if (number === "bye") return void senders.delete(from);
     const sender = senders.get(from) ?? { batch: Number(number) - 1, heardAt: 0, pieces: [] };
+    // A newcomer learns our number at once, so that it can tell if it misses anything.
+    if (!senders.has(from)) void flush();
     senders.set(from, sender);
     sender.heardAt = performance.now();
     if (Number(number) <= sender.batch) return;
@@ -87,10 +91,13 @@ export async function openRelay<Message>(
     const onListening = (): void => {
       senders.clear();
       listening = true;
+      listeningSince = performance.now();
       if (batch > 0) listener.gap();
     };
     await sql.listen(channel, hear, onListening, () => {
-      if (inbound === sql) listening = false;
+      if (inbound !== sql || closed) return;
+      listening = false;
+      listener.gap();
     });
   }
 
@@ -98,7 +105,9 @@ export async function openRelay<Message>(
     const text = Buffer.from(`[${queue.join(",")}]`).toString("base64");
     queue = [];
     queuedLength = 0;
-    batch++;
+    // Skipping a number tells the others that something is missing.
+    batch += skipped ? 2 : 1;
+    skipped = false;
     const count = Math.ceil(text.length / pieceLength);
     return Array.from({ length: count }, (_, index) =>
       [self, batch, count - 1 - index, text.slice(index * pieceLength, (index + 1) * pieceLength)].join(" "),
@@ -137,12 +146,13 @@ export async function openRelay<Message>(
   return {
     isListening: () => listening,
     send(message) {
+      const alone = listening && senders.size === 0 && performance.now() - listeningSince > beatMs * 2;
+      if (alone) return void (skipped = true);
       const text = JSON.stringify(message);
       if (queuedLength > backlogLength) {
-        // Skipping a number tells the others that something is missing.
         queue = [];
         queuedLength = 0;
-        batch++;
+        skipped = true;
       }
       queue.push(text);
       queuedLength += text.length;
