@@ -8,6 +8,9 @@ import { PortLeases, type SessionNetwork } from "./network";
 /** A process costs about as much memory as this many people do, so small meetings share one. */
 const PEOPLE_PER_PROCESS = 12;
 
+/** Packets are short-lived garbage, and handing each small collection to other threads costs more than it saves. */
+const SINGLE_THREADED_COLLECTOR = { BUN_JSC_numberOfGCMarkers: "1", BUN_JSC_useConcurrentGC: "0" };
+
 export type WorkerCommand =
   | Exclude<Command, { type: "open" }>
   | { type: "open"; session: string; network: SessionNetwork };
@@ -25,7 +28,7 @@ function startProcess(leases: PortLeases, { onReport, onLost }: ForwarderEvents)
   const sessions = new Set<string>();
   const child = Bun.spawn([process.execPath, fileURLToPath(new URL("worker.ts", import.meta.url))], {
     // It parses packets from the network, and so is given none of the server's secrets.
-    env: {},
+    env: SINGLE_THREADED_COLLECTOR,
     cwd: import.meta.dirname,
     stdio: ["ignore", "inherit", "inherit"],
     serialization: "json",
