@@ -25,7 +25,7 @@ const switcher = (page, company) => button(page, new RegExp(`Now in ${company}`)
 test("check 1: a fresh account's Companies shows the empty state and the code field", async ({ openApp }) => {
   const page = await openApp(null);
   await page.getByLabel("E-mail").fill(`${randomUUID()}@people.example`);
-  await page.getByLabel("Password").fill("a long password");
+  await page.getByLabel("Password", { exact: true }).fill("a long password");
   await button(page, "Sign in").click();
   await expect(page.getByRole("alert")).toContainText(/password/i);
   await checkScreen(page, "sign-in");

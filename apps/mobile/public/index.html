@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      [data-drawn]::before {
+        content: attr(data-drawn);
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1a1d21;

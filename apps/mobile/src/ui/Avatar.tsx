@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { drawnText } from "../platform/drawn-text";
 import { tileColors } from "../theme";
 import { Text } from "./Text";
 
@@ -27,9 +28,13 @@ export function Avatar({ name, url, size = 40 }: Props): ReactElement {
   const tile = { width: size, height: size, borderRadius: size * 0.22, backgroundColor: tileColor(name) };
   return (
     <View aria-hidden style={[styles.tile, tile]}>
-      <Text bold color="onFill" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
-        {initials(name)}
-      </Text>
+      <Text
+        bold
+        color="onFill"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+        {...drawnText(initials(name))}
+      />
       {/* Kept in memory only, so that leaving a company leaves none of its faces on the disk. */}
       {url ? (
         <Image
