@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CompaniesScreen } from "../features/companies/CompaniesScreen";
 import { totalUnread, useCompanies } from "../session";
-import { useColors } from "../theme";
+import { systemFont, useColors } from "../theme";
 import { formatCount, Icon, type IconName } from "../ui";
 import { lazy } from "./route";
 import type { HomeParams } from "./routes";
@@ -30,7 +30,7 @@ export function HomeTabs(): ReactElement {
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 56 + bottom },
-        tabBarLabelStyle: { fontSize: 12, fontWeight: "600" },
+        tabBarLabelStyle: { fontFamily: systemFont, fontSize: 12, fontWeight: "600" },
         tabBarBadgeStyle: { color: colors.onFill, fontSize: 11, fontWeight: "700" },
       }}
     >

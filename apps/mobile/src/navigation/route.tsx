@@ -1,10 +1,17 @@
 import { type ComponentType, type ReactElement, Suspense, use } from "react";
-import { Loading } from "../ui";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { EmptyState, Loading } from "../ui";
 
 export const workspaceTabs = ["posts", "chats", "meetings", "members"] as const;
 export type WorkspaceTab = (typeof workspaceTabs)[number];
 
 export type Lazy<Props> = ComponentType<Props> & { preload: () => void };
+
+/** One screen that fails to load or to render leaves the rest of the app, and a call, running. */
+function Failed({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const action = { label: "Try again", onPress: () => resetErrorBoundary() };
+  return <EmptyState icon="triangle-alert" message="This screen could not be shown." action={action} />;
+}
 
 /** Splits a screen off the web app's first load. Unlike `React.lazy`, it never suspends once preloaded. */
 export function lazy<Props extends object>(load: () => Promise<ComponentType<Props>>): Lazy<Props> {
@@ -23,9 +30,11 @@ export function lazy<Props extends object>(load: () => Promise<ComponentType<Pro
     return loaded.Component && <loaded.Component {...props} />;
   }
   const Screen = (props: Props): ReactElement => (
-    <Suspense fallback={<Loading />}>
-      <Loaded {...props} />
-    </Suspense>
+    <ErrorBoundary FallbackComponent={Failed} onReset={() => delete loaded.promise}>
+      <Suspense fallback={<Loading />}>
+        <Loaded {...props} />
+      </Suspense>
+    </ErrorBoundary>
   );
   return Object.assign(Screen, { preload: preloadQuietly });
 }

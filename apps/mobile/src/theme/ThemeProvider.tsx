@@ -10,8 +10,10 @@ import {
 import { ColorsContext } from "./colors";
 import { type Colors, darkColors, lightColors } from "./palette";
 
+export const systemFont = Platform.select({ android: "sans-serif", default: "System" });
+
 const fonts = configureFonts({
-  config: { fontFamily: Platform.select({ android: "sans-serif", default: "System" }), letterSpacing: 0 },
+  config: { fontFamily: systemFont, letterSpacing: 0 },
 });
 
 const paperTheme = (base: MD3Theme, colors: Colors): MD3Theme => ({

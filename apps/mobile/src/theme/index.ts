@@ -1,4 +1,4 @@
 export { themedStyles, useColors } from "./colors";
 export { radius, size, space, typeScale } from "./metrics";
 export { type Colors, tileColors } from "./palette";
-export { ThemeProvider } from "./ThemeProvider";
+export { systemFont, ThemeProvider } from "./ThemeProvider";

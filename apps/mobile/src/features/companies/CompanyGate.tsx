@@ -7,7 +7,13 @@ import { EmptyState, Loading, QueryView, Screen } from "../../ui";
 /** Shows a company's screen only to its member. */
 export function CompanyGate({ companyId, children }: { companyId: string; children: ReactNode }): ReactElement {
   const company = useCompanies().data?.find(({ id }) => id === companyId);
-  return company ? <CompanyContext value={company}>{children}</CompanyContext> : <NoAccess />;
+  return company ? (
+    <CompanyContext key={company.card.id} value={company}>
+      {children}
+    </CompanyContext>
+  ) : (
+    <NoAccess />
+  );
 }
 
 function NoAccess(): ReactElement {
