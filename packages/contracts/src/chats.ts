@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { Attachment, AttachmentIds } from "./attachments";
-import { Id, Problem, Timestamp } from "./common";
+import { Id, PageQuery, Problem, Timestamp } from "./common";
 import { limits } from "./limits";
 import { freeText, hasVisibleCharacter } from "./text";
 
@@ -18,6 +18,15 @@ export const Message = z.object({
   state: z.enum(["sent", "deleted"]),
 });
 export type Message = z.infer<typeof Message>;
+
+export const HistoryQuery = PageQuery.extend({
+  before: z.coerce
+    .number<string | number>("before must be a number")
+    .pipe(z.int32())
+    .optional()
+    .describe("Only messages with a lower seq"),
+});
+export type HistoryQuery = z.infer<typeof HistoryQuery>;
 
 export const Channel = z.object({
   id: Id,
@@ -44,6 +53,7 @@ export const MessageSend = z
     type: z.literal("message.send"),
     clientId: z.guid("clientId must be a UUID"),
     channelId: Id,
+    cardId: Id.optional().describe("If given, the message is refused unless this is still your card"),
     text: freeText("A message", limits.messageText).nullish(),
     attachmentIds: AttachmentIds.optional(),
   })

@@ -1,5 +1,5 @@
-import type { Message } from "@partners/contracts/chats";
-import type { Page, PageQuery } from "@partners/contracts/common";
+import type { HistoryQuery, Message } from "@partners/contracts/chats";
+import type { Page } from "@partners/contracts/common";
 import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 import * as z from "zod";
 import { detach } from "../attachments/carry";
@@ -49,9 +49,9 @@ export async function listMessages(
   parts: Parts,
   userId: string,
   channelId: string,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, before: start = AFTER_ALL }: HistoryQuery,
 ): Promise<Page<Message>> {
-  const before = readCursor(cursor, Seq) ?? AFTER_ALL;
+  const before = readCursor(cursor, Seq) ?? start;
   const views = await messagesBefore(parts, { userId, channelId, before, limit: limit + 1 });
   if (views.length === 0) await ownChannel(parts, userId, channelId);
   return toPage(

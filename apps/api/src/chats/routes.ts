@@ -1,5 +1,5 @@
 import { createRoute } from "@hono/zod-openapi";
-import { Channel, DirectChannelInput, Message, ReadMark } from "@partners/contracts/chats";
+import { Channel, DirectChannelInput, HistoryQuery, Message, ReadMark } from "@partners/contracts/chats";
 import { pageOf, PageQuery } from "@partners/contracts/common";
 import { asPerson } from "../accounts/guard";
 import { answers, IdParam, jsonBody, router } from "../http/router";
@@ -42,7 +42,7 @@ export const chatRoutes = router()
       tags,
       summary: "A channel's messages, newest first",
       ...asPerson,
-      request: { params: IdParam, query: PageQuery },
+      request: { params: IdParam, query: HistoryQuery },
       responses: answers(pageOf(Message)),
     }),
     async (c) => c.json(await listMessages(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("query")), 200),

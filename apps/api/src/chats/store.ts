@@ -7,6 +7,7 @@ export interface Submission {
   /** The same for every retry of one message. */
   id: string;
   userId: string;
+  cardId?: string;
   channelId: string;
   clientId: string;
   text: string | null;
@@ -24,12 +25,13 @@ export function storeStatement(db: Database) {
     asked: sql`
       select item.*, access.*, (select seq from ${messages} where messages.id = item.id) as original_seq
       from rows from (json_to_recordset(${sql.placeholder("batch")}::text::json) as (
-        id text, "userId" text, "channelId" text, "clientId" text, text text, "attachmentIds" text[]
-      )) with ordinality as item (id, user_id, channel_id, client_id, text, attachment_ids, position)
+        id text, "userId" text, "cardId" text, "channelId" text, "clientId" text, text text, "attachmentIds" text[]
+      )) with ordinality as item (id, user_id, claimed_card_id, channel_id, client_id, text, attachment_ids, position)
       cross join lateral (
         select card_id, company_id, ${isWritable} as writable
         from ${channelMembers} member join ${channels} on channels.id = member.channel_id
-        where member.channel_id = item.channel_id and member.user_id = item.user_id limit 1) access`,
+        where member.channel_id = item.channel_id and member.user_id = item.user_id
+          and member.card_id = coalesce(item.claimed_card_id, member.card_id) limit 1) access`,
     fresh: sql`
       select *, row_number() over (partition by channel_id order by position desc) - 1 as followers
       from asked where writable and original_seq is null`,

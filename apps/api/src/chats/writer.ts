@@ -147,6 +147,7 @@ export async function sendMessage(parts: Parts, link: Link, frame: MessageSend):
     // One unique index thus serves both finding a message and recognising its retry.
     id: digest(`${userId}/${channelId}/${clientId}`).slice(0, 30),
     userId,
+    cardId: frame.cardId,
     channelId,
     clientId,
     text: frame.text || null,

@@ -6,6 +6,7 @@ import { CallOverlay } from "../features/call/CallOverlay";
 import { attachCards } from "../features/cards/attach";
 import { attachChats } from "../features/chats/attach";
 import { RemovalNotice } from "../features/companies/RemovalNotice";
+import { attachDrafts } from "../features/composer/drafts";
 import { attachInvitations } from "../features/invitations/attach";
 import { attachMeetings } from "../features/meetings/attach";
 import { MeetingBanner } from "../features/meetings/MeetingBanner";
@@ -23,6 +24,7 @@ const attachments = [
   attachCall,
   attachCards,
   attachFiles,
+  attachDrafts,
   attachChats,
   attachInvitations,
   attachMeetings,
