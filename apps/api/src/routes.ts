@@ -1,4 +1,6 @@
+import { addressRoutes } from "./accounts/address-routes";
 import { accountRoutes } from "./accounts/routes";
+import { securityRoutes } from "./accounts/security-routes";
 import { attachmentRoutes } from "./attachments/routes";
 import { cardRoutes } from "./cards/routes";
 import { chatRoutes } from "./chats/routes";
@@ -10,6 +12,8 @@ import { imageRoutes } from "./storage/images";
 
 export const routers = [
   accountRoutes,
+  addressRoutes,
+  securityRoutes,
   hostRoutes,
   invitationRoutes,
   companyRoutes,

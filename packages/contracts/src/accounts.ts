@@ -35,3 +35,40 @@ export const Tokens = z.object({
   user: User,
 });
 export type Tokens = z.infer<typeof Tokens>;
+
+export const Address = z.object({
+  email: z.string(),
+  verified: z.boolean(),
+  linkSent: z.boolean().describe("A link that verifies it is waiting to be opened"),
+});
+export type Address = z.infer<typeof Address>;
+
+export const Account = User.extend({ addresses: z.array(Address).describe("The sign-in address comes first") });
+export type Account = z.infer<typeof Account>;
+
+export const AddressInput = z.object({ email: EmailAddress });
+
+const MailedToken = z.string("The link is incomplete").max(200, "This is not a link of ours");
+
+export const VerifyInput = z.object({ token: MailedToken });
+
+export const SignInAddressInput = z.object({ email: EmailAddress, password: KnownPassword });
+export type SignInAddressInput = z.infer<typeof SignInAddressInput>;
+
+export const PasswordChangeInput = z.object({ password: KnownPassword, newPassword: NewPassword });
+export type PasswordChangeInput = z.infer<typeof PasswordChangeInput>;
+
+export const PasswordResetInput = z.object({ token: MailedToken, newPassword: NewPassword });
+export type PasswordResetInput = z.infer<typeof PasswordResetInput>;
+
+export const ResetLink = z.object({ link: z.string(), expiresAt: Timestamp });
+export type ResetLink = z.infer<typeof ResetLink>;
+
+export const Device = z.object({
+  id: Id,
+  name: z.string().nullable(),
+  current: z.boolean(),
+  signedInAt: Timestamp,
+  lastActiveAt: Timestamp,
+});
+export type Device = z.infer<typeof Device>;

@@ -39,3 +39,16 @@ export const refreshTokens = pgTable(
   },
   (table) => [index().on(table.sessionId)],
 );
+
+/** Links that were mailed, or handed to the operator. Each is good once. */
+export const accountLinks = pgTable(
+  "account_links",
+  {
+    hash: text().primaryKey(),
+    userId: owner(),
+    purpose: text({ enum: ["verify", "reset"] }).notNull(),
+    email: text().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,5 +1,5 @@
-import type { User } from "@partners/contracts/accounts";
-import type { users } from "./schema";
+import type { Device, User } from "@partners/contracts/accounts";
+import type { sessions, users } from "./schema";
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -8,4 +8,12 @@ export const userView = (user: UserRow): User => ({
   authUid: user.authUid,
   email: user.email,
   createdAt: user.createdAt.toISOString(),
+});
+
+export const deviceView = (session: typeof sessions.$inferSelect, currentId: string): Device => ({
+  id: session.id,
+  name: session.deviceName,
+  current: session.id === currentId,
+  signedInAt: session.createdAt.toISOString(),
+  lastActiveAt: session.refreshedAt.toISOString(),
 });
