@@ -5,7 +5,7 @@ import { dependencies } from "../package.json";
 import { root } from "./checkout";
 
 const distDir = join(root, "dist");
-const fileReference = /new URL\(\s*"(\.[^"]+)",\s*import\.meta\.url,?\s*\)/g;
+const fileReference = /new URL\(\s*"([^"]+)",\s*import\.meta\.url,?\s*\)/g;
 
 /**
  * Code names the files that it reads or runs as `new URL("./path", import.meta.url)`.

@@ -1,5 +1,4 @@
 import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
 import { createApp } from "./app";
 import { connect, type Database } from "./db/connect";
 import { migrateDatabase } from "./db/migrate";
@@ -17,9 +16,7 @@ import { assembleParts, type Clock, type Parts } from "./parts";
 import { Hub } from "./realtime/hub";
 import { socketHandler, type SocketData } from "./realtime/socket";
 import type { Settings } from "./settings";
-import { diskStorage } from "./storage/disk";
-import { s3Client, s3Storage } from "./storage/s3";
-import type { Storage } from "./storage/storage";
+import { openStorage } from "./storage/open";
 import { SetupError, setupStep } from "./system/setup-error";
 
 export interface RunningServer {
@@ -34,13 +31,6 @@ async function openOwnCluster(dataDir: string, opened: AsyncDisposableStack): Pr
   const cluster = opened.adopt(await openPrivateCluster(dataDir), (open) => open.stop());
   if (!cluster.borrowed) return cluster.url;
   throw new SetupError(`Another server is using ${dataDir}. Give each its own DATA_DIR, or both one DATABASE_URL.`);
-}
-
-async function openStorage(settings: Settings): Promise<Storage> {
-  if (!settings.S3_URL) return diskStorage(join(settings.DATA_DIR, "files"));
-  const bucket = s3Client(settings.S3_URL, settings);
-  await setupStep("Cannot read the bucket at S3_URL", () => bucket.list({ maxKeys: 1 }));
-  return s3Storage(bucket);
 }
 
 /** Whatever is opened here is closed in the reverse order, on `stop` or if a later step fails. */

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { Refusal } from "../http/refusal";
@@ -32,6 +33,11 @@ export function diskStorage(root: string): Storage {
       return range ? file.slice(range.start, range.end) : file;
     },
     remove: (key) => rm(join(root, key), { force: true }),
+    async *keys() {
+      for await (const key of existsSync(root) ? new Bun.Glob("**").scan(root) : []) {
+ if (dirname(join(root, key)) !== unfinished) yield key;
+}
+    },
     async clearUnfinished(olderThan) {
       for (const name of await readdir(unfinished).catch(() => [])) {
         const path = join(unfinished, name);

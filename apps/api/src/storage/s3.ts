@@ -39,5 +39,13 @@ export function s3Storage(bucket: S3Client): Storage {
       return (range ? file.slice(range.start, range.end) : file).stream();
     },
     remove: (key) => bucket.delete(key),
+    async *keys() {
+      let continuationToken: string | undefined;
+      do {
+        const page = await bucket.list({ continuationToken });
+        yield* (page.contents ?? []).map(({ key }) => key);
+        continuationToken = page.nextContinuationToken;
+      } while (continuationToken);
+    },
   };
 }

@@ -5,6 +5,7 @@ export interface Storage {
   /** A body for a response, read as it is sent. `end` is exclusive. */
   read(key: string, range?: { start: number; end: number }): Promise<Blob | ReadableStream | undefined>;
   remove(key: string): Promise<void>;
+  keys(): AsyncIterable<string>;
   /** Drops what writes left behind when their process was killed. */
   clearUnfinished?(olderThan: Date): Promise<void>;
 }
