@@ -2,8 +2,8 @@ import { accountsFeature } from "./accounts/feature";
 import { attachmentsFeature } from "./attachments/feature";
 import { chatsFeature } from "./chats/feature";
 import type { Feature } from "./feature";
-import { abandonedJobsSweep } from "./jobs/abandoned";
 import { rateCountsSweep } from "./http/shared-rate-limits";
+import { abandonedJobsSweep } from "./jobs/abandoned";
 import { mailFeature } from "./mail/outbox";
 import { discardJob } from "./storage/discard";
 

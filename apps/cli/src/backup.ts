@@ -36,11 +36,7 @@ async function runTool(tool: string, databaseUrl: string, args: string[]): Promi
 }
 
 /** Copies the keys that are not yet in `done`. One that was deleted meanwhile is left out. */
-async function copyStored(
-  from: Storage,
-  to: Storage,
-  done: Set<string> = new Set(),
-): Promise<Set<string>> {
+async function copyStored(from: Storage, to: Storage, done: Set<string> = new Set()): Promise<Set<string>> {
   for await (const key of from.keys()) {
     const body = !done.has(key) && (await from.read(key));
     if (!body) continue;

@@ -17,6 +17,8 @@ export function webAppRoutes(publicUrl: string, root: string = builtApp): Hono {
       "script-src": "'self'",
       // react-native-web writes its styles into the page.
       "style-src": "'self' 'unsafe-inline'",
+      // The converter of HEIC photos runs in a worker made from a blob.
+      "worker-src": "'self' blob:",
       "font-src": "'self'",
       "manifest-src": "'self'",
       "img-src": `${server} blob: data:`,

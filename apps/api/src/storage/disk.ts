@@ -35,8 +35,8 @@ export function diskStorage(root: string): Storage {
     remove: (key) => rm(join(root, key), { force: true }),
     async *keys() {
       for await (const key of existsSync(root) ? new Bun.Glob("**").scan(root) : []) {
- if (dirname(join(root, key)) !== unfinished) yield key;
-}
+        if (dirname(join(root, key)) !== unfinished) yield key;
+      }
     },
     async clearUnfinished(olderThan) {
       for (const name of await readdir(unfinished).catch(() => [])) {
