@@ -5,7 +5,9 @@ import type { Feature } from "./feature";
 import { rateCountsSweep } from "./http/shared-rate-limits";
 import { abandonedJobsSweep } from "./jobs/abandoned";
 import { mailFeature } from "./mail/outbox";
+import { meetingsFeature } from "./meetings/feature";
 import { discardJob } from "./storage/discard";
+import { whiteboardFeature } from "./whiteboard/feature";
 
 export const features: readonly Feature[] = [
   { jobs: [discardJob], sweeps: [abandonedJobsSweep, rateCountsSweep] },
@@ -13,5 +15,7 @@ export const features: readonly Feature[] = [
   mailFeature,
   attachmentsFeature,
   chatsFeature,
+  meetingsFeature,
+  whiteboardFeature,
   // One feature a line.
 ];

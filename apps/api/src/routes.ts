@@ -8,7 +8,10 @@ import { companyRoutes } from "./companies/routes";
 import { hostRoutes } from "./hosts/routes";
 import { invitationRoutes } from "./invitations/routes";
 import { postRoutes } from "./posts/routes";
+import { roomRoutes } from "./meetings/room-routes";
+import { meetingRoutes } from "./meetings/routes";
 import { imageRoutes } from "./storage/images";
+import { whiteboardRoutes } from "./whiteboard/routes";
 
 export const routers = [
   accountRoutes,
@@ -22,6 +25,9 @@ export const routers = [
   attachmentRoutes,
   postRoutes,
   chatRoutes,
+  meetingRoutes,
+  roomRoutes,
+  whiteboardRoutes,
   // One router a line.
 ] as const;
 

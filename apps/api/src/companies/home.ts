@@ -6,6 +6,7 @@ import { ownCardView } from "../cards/views";
 import { lastMessageAt, unreadMessages } from "../chats/unread";
 import { readCursor, toPage } from "../http/paging";
 import { found } from "../http/refusal";
+import { liveMeetingCount } from "../meetings/listing";
 import type { Parts } from "../parts";
 import { lastPostFor, unreadTopicsOf } from "../posts/unread";
 import { teamMembers, teams } from "../teams/schema";
@@ -23,7 +24,7 @@ async function memberships(parts: Parts, userId: string, matching: SQL | undefin
         from ${teamMembers} place join ${teams} team on team.id = place.team_id where place.card_id = ${cards.id})`,
       unreadMessages: unreadMessages(cards.id),
       unreadTopics: unreadTopicsOf(cards.id),
-      liveMeetings: sql<number>`0`,
+      liveMeetings: liveMeetingCount,
       lastActivityAt: sql`greatest(${cards.joinedAt}, ${lastMessageAt(cards.id)}, ${lastPostFor(cards.id)})`.mapWith(
         cards.joinedAt,
       ),

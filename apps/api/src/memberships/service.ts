@@ -4,6 +4,7 @@ import { joinTeamChannels, leaveTeamChannel } from "../chats/team-channels";
 import { companies } from "../companies/schema";
 import { isAnyOf, only } from "../db/columns";
 import type { Work } from "../db/work";
+import { leaveMeetings } from "../meetings/departures";
 import { discardImages } from "../storage/images";
 import { teamMembers, teams } from "../teams/schema";
 import { lockMemberships } from "./access";
@@ -62,6 +63,7 @@ async function takePlaces(
     .where(and(isAnyOf(teamMembers.cardId, cardIds), teamId ? eq(teamMembers.teamId, teamId) : undefined))
     .returning(place);
   await leaveTeamChannel(work, cardIds, teamId);
+  await leaveMeetings(work, cardIds, teamId);
   await announceToTeams(work, companyId, lost);
   return lost;
 }
