@@ -29,7 +29,11 @@ test("the 17th has no video until a seat frees, and a full room refuses", async 
 });
 
 test("a seat is held for 30 seconds, which asking again does not extend", async () => {
-  const { people: [ann, ben], path, seated } = await call("Ann", "Ben");
+  const {
+    people: [ann, ben],
+    path,
+    seated,
+  } = await call("Ann", "Ben");
   await ben.post(`${path}/join`);
   await server.advance(20_000);
   await ann.post(`${path}/join`);
@@ -42,7 +46,11 @@ test("a seat is held for 30 seconds, which asking again does not extend", async 
 });
 
 test("after a restart holds start afresh, and the room token still works", async () => {
-  const { people: [ann], id, seated } = await call("Ann");
+  const {
+    people: [ann],
+    id,
+    seated,
+  } = await call("Ann");
   const { roomToken } = await enter(ann, id);
   await server.advance(20_000);
   await server.restart();
@@ -54,7 +62,12 @@ test("after a restart holds start afresh, and the room token still works", async
 });
 
 test("a second device moves the call and tells the first why", async () => {
-  const { people: [ann], id, path, seated } = await call("Ann");
+  const {
+    people: [ann],
+    id,
+    path,
+    seated,
+  } = await call("Ann");
   const first = await enter(ann, id);
   await enter(await ann.secondDevice(), id);
   expect((await first.next("meeting.unseated")).reason).toBe("moved");
@@ -65,7 +78,11 @@ test("a second device moves the call and tells the first why", async () => {
 });
 
 test("a call goes on without its host, who comes back as host", async () => {
-  const { people: [ann, ben, cy], id, path } = await call("Ann", "Ben", "Cy");
+  const {
+    people: [ann, ben, cy],
+    id,
+    path,
+  } = await call("Ann", "Ben", "Cy");
   const [, , socket] = await Promise.all([ann, ben, cy].map((person) => enter(person, id)));
   await ann.post(`${path}/leave`);
   expect((await ben.call("POST", `${path}/seats/${cy.card.id}/mute`)).status).toBe(403);
@@ -75,7 +92,11 @@ test("a call goes on without its host, who comes back as host", async () => {
 });
 
 test("someone whom the host removed stays out until invited again", async () => {
-  const { people: [ann, ben], id, path } = await call("Ann", "Ben");
+  const {
+    people: [ann, ben],
+    id,
+    path,
+  } = await call("Ann", "Ben");
   const [, socket] = await Promise.all([enter(ann, id), enter(ben, id)]);
   await ann.delete(`${path}/seats/${ben.card.id}`);
   expect((await socket.next("meeting.unseated")).reason).toBe("removed");
@@ -85,7 +106,12 @@ test("someone whom the host removed stays out until invited again", async () => 
 });
 
 test("a member removed from the company loses seat, share and room token at once", async () => {
-  const { company, people: [ann, ben], id, room } = await call("Ann", "Ben");
+  const {
+    company,
+    people: [ann, ben],
+    id,
+    room,
+  } = await call("Ann", "Ben");
   const [, socket] = await Promise.all([enter(ann, id), enter(ben, id)]);
   socket.send({ type: "share.request", meetingId: id });
   await socket.next("share.granted");

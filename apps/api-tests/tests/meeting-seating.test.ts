@@ -6,7 +6,12 @@ import fc from "fast-check";
 
 const caps = { seats: 4, videoSeats: 2 };
 const MINUTE = 60_000;
-const successors = { scheduled: ["scheduled", "live", "ended", "cancelled"], live: ["live", "ended", "cancelled"], ended: ["ended"], cancelled: ["cancelled"] };
+const successors = {
+  scheduled: ["scheduled", "live", "ended", "cancelled"],
+  live: ["live", "ended", "cancelled"],
+  ended: ["ended"],
+  cancelled: ["cancelled"],
+};
 
 const actions = {
   join: (room, cardId, now) => takeSeat(room, { cardId, userId: cardId, tokenHash: "" }, now, caps),
@@ -39,7 +44,14 @@ function expectSound(before, room, now) {
 
 test("whatever people do, states only advance, caps hold, and the clock is never needed before it is due", () => {
   const property = fc.property(fc.array(Step, { maxLength: 60, size: "max" }), (steps) => {
-    const room = { state: "scheduled", hostCardId: "host", startAt: new Date(10 * MINUTE + 2000), durationMin: 60, seats: [], share: null };
+    const room = {
+      state: "scheduled",
+      hostCardId: "host",
+      startAt: new Date(10 * MINUTE + 2000),
+      durationMin: 60,
+      seats: [],
+      share: null,
+    };
     let now = 0;
     for (const { action, cardId, pause } of steps) {
       const idle = structuredClone(room);

@@ -18,7 +18,13 @@ async function drawingRoom() {
 }
 
 test("a stroke reaches the room while it is drawn, and is stored once however often it is replayed", async () => {
-  const { people, sockets: [ann, ben, outside], meetingId, path, draw } = await drawingRoom();
+  const {
+    people,
+    sockets: [ann, ben, outside],
+    meetingId,
+    path,
+    draw,
+  } = await drawingRoom();
   const stroke = anyStroke();
   ben.send({ type: "whiteboard.drawing", meetingId, stroke, from: 0 });
   expect(await ann.next("whiteboard.drawing")).toMatchObject({ stroke, from: 0, cardId: people[1].card.id });
@@ -34,7 +40,13 @@ test("a stroke reaches the room while it is drawn, and is stored once however of
 });
 
 test("after 200 strokes, a clear and 5 more, a latecomer gets exactly those 5", async () => {
-  const { people, sockets: [ann, ben], meetingId, path, draw } = await drawingRoom();
+  const {
+    people,
+    sockets: [ann, ben],
+    meetingId,
+    path,
+    draw,
+  } = await drawingRoom();
   const old = Array.from({ length: 200 }, anyStroke);
   await Promise.all(old.map((stroke) => draw(ben, stroke)));
   expect(await people[2].list(`${path}/strokes`)).toMatchObject(old);
@@ -53,7 +65,11 @@ test("after 200 strokes, a clear and 5 more, a latecomer gets exactly those 5", 
 });
 
 test("a malformed stroke is refused, and the socket stays open", async () => {
-  const { sockets: [ann], meetingId, draw } = await drawingRoom();
+  const {
+    sockets: [ann],
+    meetingId,
+    draw,
+  } = await drawingRoom();
   for (const fault of [{ color: "url(#x)" }, { points: [[1]] }, { points: [] }, { width: 0 }, { id: "1" }]) {
     ann.send({ type: "whiteboard.stroke", meetingId, stroke: { ...anyStroke(), ...fault } });
     expect((await ann.next("error")).error.code).toBe("invalid");

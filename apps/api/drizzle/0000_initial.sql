@@ -135,6 +135,39 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "attendees" (
+	"meeting_id" text NOT NULL,
+	"card_id" text NOT NULL,
+	"answer" text,
+	CONSTRAINT "attendees_meeting_id_card_id_pk" PRIMARY KEY("meeting_id","card_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meetings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"team_id" text NOT NULL,
+	"host_card_id" text NOT NULL,
+	"series_id" text,
+	"title" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"state" text NOT NULL,
+	"edition" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"seats" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"share" jsonb,
+	"server_id" text,
+	"due_at" timestamp (3) with time zone,
+	"board_epoch" integer DEFAULT 0 NOT NULL,
+	"stroke_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_servers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "replies" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
@@ -189,6 +222,17 @@ CREATE TABLE "teams" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "strokes" (
+	"meeting_id" text NOT NULL,
+	"id" uuid NOT NULL,
+	"author_card_id" text NOT NULL,
+	"epoch" integer NOT NULL,
+	"seq" integer NOT NULL,
+	"ink" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "strokes_meeting_id_id_pk" PRIMARY KEY("meeting_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "account_links" ADD CONSTRAINT "account_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -204,6 +248,10 @@ ALTER TABLE "channels" ADD CONSTRAINT "channels_team_id_teams_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_keys" ADD CONSTRAINT "company_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendees" ADD CONSTRAINT "attendees_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendees" ADD CONSTRAINT "attendees_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_reads" ADD CONSTRAINT "topic_reads_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_reads" ADD CONSTRAINT "topic_reads_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +259,7 @@ ALTER TABLE "topics" ADD CONSTRAINT "topics_team_id_teams_id_fk" FOREIGN KEY ("t
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strokes" ADD CONSTRAINT "strokes_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "account_links_user_id_index" ON "account_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -227,7 +276,14 @@ CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_card_id","c
 CREATE INDEX "messages_deleted" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."deleted";--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "attendees_card_id_meeting_id_index" ON "attendees" USING btree ("card_id","meeting_id");--> statement-breakpoint
+CREATE INDEX "meetings_team_id_index" ON "meetings" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "meetings_series_id_index" ON "meetings" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "meetings_due_at_index" ON "meetings" USING btree ("due_at") WHERE "meetings"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "meetings_server_id_index" ON "meetings" USING btree ("server_id") WHERE "meetings"."server_id" is not null;--> statement-breakpoint
+CREATE INDEX "meetings_live" ON "meetings" USING btree ("company_id") WHERE "meetings"."state" = 'live';--> statement-breakpoint
 CREATE INDEX "topic_reads_topic_id_index" ON "topic_reads" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "topics_team_id_last_activity_at_id_index" ON "topics" USING btree ("team_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "team_members_card_id_team_id_index" ON "team_members" USING btree ("card_id","team_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "teams_by_name" ON "teams" USING btree ("company_id",lower("name"));
+CREATE UNIQUE INDEX "teams_by_name" ON "teams" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "strokes_meeting_id_epoch_seq_index" ON "strokes" USING btree ("meeting_id","epoch","seq");

@@ -7,9 +7,9 @@ import { chatRoutes } from "./chats/routes";
 import { companyRoutes } from "./companies/routes";
 import { hostRoutes } from "./hosts/routes";
 import { invitationRoutes } from "./invitations/routes";
-import { postRoutes } from "./posts/routes";
 import { roomRoutes } from "./meetings/room-routes";
 import { meetingRoutes } from "./meetings/routes";
+import { postRoutes } from "./posts/routes";
 import { imageRoutes } from "./storage/images";
 import { whiteboardRoutes } from "./whiteboard/routes";
 

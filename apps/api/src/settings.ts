@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
+import { meetingLimits } from "@partners/contracts/meeting-rules";
 import type { MediaSettings } from "@partners/media/engine";
 import * as z from "zod";
 import { SetupError } from "./system/setup-error";
@@ -52,6 +53,8 @@ const Environment = z.object({
   OPERATOR_KEY: z.string().regex(/^\S+$/, "must have no spaces").optional(),
   SMTP_URL: url("smtp", "smtps").optional(),
   MAIL_FROM: z.string().optional(),
+  MEETING_SEATS: whole(1, meetingLimits.seats).default(meetingLimits.seats),
+  MEETING_VIDEO_SEATS: whole(1, meetingLimits.videoSeats).default(meetingLimits.videoSeats),
   MEDIA_HOST: z.string().optional(),
   MEDIA_PUBLIC_ADDRESS: z.union([z.ipv4(), z.ipv6()], "must be an IP address").optional(),
   MEDIA_PORTS: z

@@ -17,7 +17,11 @@ export async function teamOf<const Names extends string[]>(
 }
 
 /** Takes a seat and presents its token on a new socket. No media follows, so the seat stays held. */
-export async function enter(person: Person, meetingId: string, url?: string): Promise<TestSocket & { roomToken: string }> {
+export async function enter(
+  person: Person,
+  meetingId: string,
+  url?: string,
+): Promise<TestSocket & { roomToken: string }> {
   const socket = await person.connect(url);
   const { roomToken } = await person.post(`/meetings/${meetingId}/join`);
   socket.send({ type: "media.open", meetingId, roomToken });
@@ -25,4 +29,12 @@ export async function enter(person: Person, meetingId: string, url?: string): Pr
   return Object.assign(socket, { roomToken });
 }
 
-export const anyStroke = (): Json => ({ id: randomUUID(), points: [[10, 10], [1590, 1190]], color: "#1264a3", width: 4 });
+export const anyStroke = (): Json => ({
+  id: randomUUID(),
+  points: [
+    [10, 10],
+    [1590, 1190],
+  ],
+  color: "#1264a3",
+  width: 4,
+});

@@ -87,7 +87,11 @@ class Carrier {
     const peer = peerIn(this.#plans.get(meetingId), event.peerId);
     if (!peer?.linkId) return;
     if (event.type === "signal") {
-      return this.parts.hub.publishToLink(peer.userId, peer.linkId, { type: "media.signal", meetingId, signal: event.signal });
+      return this.parts.hub.publishToLink(peer.userId, peer.linkId, {
+        type: "media.signal",
+        meetingId,
+        signal: event.signal,
+      });
     }
     this.#recording = this.#recording
       .then(() => this.#record(meetingId, peer, event.type === "connected"))

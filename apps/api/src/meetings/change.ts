@@ -20,7 +20,10 @@ export function tellSeat(work: Work, { userId, linkId }: SeatState, event: Serve
 }
 
 export async function announceMeeting(work: Work, meetingId: string): Promise<void> {
-  work.publish(await peopleInvited(work, meetingId), { type: "meeting.state", meeting: await viewMeeting(work, meetingId) });
+  work.publish(await peopleInvited(work, meetingId), {
+    type: "meeting.state",
+    meeting: await viewMeeting(work, meetingId),
+  });
 }
 
 interface Cause {
@@ -39,7 +42,8 @@ function tellRoom(work: Work, before: MeetingRow, after: MeetingRow, cause: Caus
   const meetingId = after.id;
   for (const seat of before.seats) {
     const kept = seatOf(after, seat.cardId);
-    if (!kept) tellSeat(work, seat, { type: "meeting.unseated", meetingId, reason: unseatReason(work, after, seat, cause) });
+    if (!kept)
+      tellSeat(work, seat, { type: "meeting.unseated", meetingId, reason: unseatReason(work, after, seat, cause) });
     else if (kept.video && !seat.video) work.publish([seat.userId], { type: "meeting.videoOffered", meetingId });
   }
   const [sharer, formerSharer] = [after.share?.cardId, before.share?.cardId];
@@ -77,7 +81,12 @@ export async function changeMeeting(
   tellRoom(work, before, after, cause);
   if (cause.details || before.state !== after.state) await announceMeeting(work, id);
   else if (rosterChanged) {
-    work.publish(await peopleInvited(work, id), { type: "meeting.room", meetingId: id, companyId, room: roomView(after) });
+    work.publish(await peopleInvited(work, id), {
+      type: "meeting.room",
+      meetingId: id,
+      companyId,
+      room: roomView(after),
+    });
   }
   return after;
 }

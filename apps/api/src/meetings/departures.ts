@@ -13,7 +13,8 @@ export async function leaveMeetings(work: Work, cardIds: readonly string[], team
   const inTeam = teamId ? eq(meetings.teamId, teamId) : undefined;
   const attended = work.db.select({ id: attendees.meetingId }).from(attendees).where(theirs);
   const open = await lockMeetings(work, and(isNotNull(meetings.dueAt), inTeam, inArray(meetings.id, attended)));
-  const ofTeam = inTeam && inArray(attendees.meetingId, work.db.select({ id: meetings.id }).from(meetings).where(inTeam));
+  const ofTeam =
+    inTeam && inArray(attendees.meetingId, work.db.select({ id: meetings.id }).from(meetings).where(inTeam));
   await work.db.delete(attendees).where(and(theirs, ofTeam));
 
   const leaving = new Set(cardIds);

@@ -32,7 +32,10 @@ export async function mailMeetings(
   const recipients = await work.db
     .select({ name: cards.displayName, email: verifiedEmails.email })
     .from(cards)
-    .innerJoin(verifiedEmails, and(eq(verifiedEmails.userId, cards.userId), eq(verifiedEmails.email, sql`lower(${cards.email})`)))
+    .innerJoin(
+      verifiedEmails,
+      and(eq(verifiedEmails.userId, cards.userId), eq(verifiedEmails.email, sql`lower(${cards.email})`)),
+    )
     .where(and(isAnyOf(cards.id, cardIds), eq(cards.meetingMail, true)));
   if (recipients.length === 0) return;
 

@@ -11,7 +11,11 @@ const SeatParam = IdParam.extend({ cardId: Id });
 export const roomRoutes = router()
   .openapi(
     createRoute({
-      method: "post", path: "/meetings/{id}/join", tags, summary: "Take a seat. It is held for 30 seconds, until media connects", ...asPerson,
+      method: "post",
+      path: "/meetings/{id}/join",
+      tags,
+      summary: "Take a seat. It is held for 30 seconds, until media connects",
+      ...asPerson,
       request: { params: IdParam },
       responses: answers(Admission),
     }),
@@ -19,26 +23,48 @@ export const roomRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "post", path: "/meetings/{id}/leave", tags, summary: "Give up your seat", ...asPerson,
+      method: "post",
+      path: "/meetings/{id}/leave",
+      tags,
+      summary: "Give up your seat",
+      ...asPerson,
       request: { params: IdParam, body: optionalJsonBody(LeaveInput) },
       responses: answersNothing,
     }),
-    async (c) => {  await leaveMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").roomToken); return c.body(null, 204); },
+    async (c) => {
+      await leaveMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").roomToken);
+      return c.body(null, 204);
+    },
   )
   .openapi(
     createRoute({
-      method: "post", path: "/meetings/{id}/seats/{cardId}/mute", tags, summary: "As host, mute someone until they unmute", ...asPerson,
+      method: "post",
+      path: "/meetings/{id}/seats/{cardId}/mute",
+      tags,
+      summary: "As host, mute someone until they unmute",
+      ...asPerson,
       request: { params: SeatParam },
       responses: answersNothing,
     }),
-    async (c) => { const { id, cardId } = c.req.valid("param"); await muteSeat(c.env, c.var.userId, id, cardId); return c.body(null, 204); },
+    async (c) => {
+      const { id, cardId } = c.req.valid("param");
+      await muteSeat(c.env, c.var.userId, id, cardId);
+      return c.body(null, 204);
+    },
   )
   .openapi(
     createRoute({
-      method: "delete", path: "/meetings/{id}/seats/{cardId}", tags, summary: "As host, remove someone. They stay out until invited again", ...asPerson,
+      method: "delete",
+      path: "/meetings/{id}/seats/{cardId}",
+      tags,
+      summary: "As host, remove someone. They stay out until invited again",
+      ...asPerson,
       request: { params: SeatParam },
       responses: answersNothing,
     }),
-    async (c) => { const { id, cardId } = c.req.valid("param"); await removeSeat(c.env, c.var.userId, id, cardId); return c.body(null, 204); },
-  )
-;
+    async (c) => {
+      const { id, cardId } = c.req.valid("param");
+      await removeSeat(c.env, c.var.userId, id, cardId);
+      return c.body(null, 204);
+    },
+  );

@@ -15,7 +15,9 @@ export function joinMeeting(parts: Parts, userId: string, meetingId: string): Pr
     const { meeting, card } = await lockOwnMeeting(work, userId, meetingId);
     const roomToken = newSecret();
     const person = { cardId: card.id, userId, tokenHash: digest(roomToken) };
-    const joined = await changeMeeting(work, meeting, (draft) => takeSeat(draft, person, work.now.getTime(), capsOf(work)));
+    const joined = await changeMeeting(work, meeting, (draft) =>
+      takeSeat(draft, person, work.now.getTime(), capsOf(work)),
+    );
     const { video } = requireSeat(joined, card.id);
     return { roomToken, video, room: roomView(joined), boardEpoch: joined.boardEpoch };
   });
@@ -25,7 +27,9 @@ export function leaveMeeting(parts: Parts, userId: string, meetingId: string, ro
   return transact(parts, async (work) => {
     const { meeting, card } = await lockOwnMeeting(work, userId, meetingId);
     if (roomToken && seatOf(meeting, card.id)?.tokenHash !== digest(roomToken)) return;
-    await changeMeeting(work, meeting, (draft) => freeSeats(draft, (seat) => seat.cardId === card.id), { reason: "left" });
+    await changeMeeting(work, meeting, (draft) => freeSeats(draft, (seat) => seat.cardId === card.id), {
+      reason: "left",
+    });
   });
 }
 

@@ -9,12 +9,19 @@ import { getMeeting, listMeetings } from "./listing";
 import { answerMeeting, cancelMeeting, createMeeting, editMeeting } from "./scheduling";
 
 const tags = ["Meetings"];
-const calendarHeaders = { "content-type": "text/calendar; charset=utf-8", "content-disposition": 'attachment; filename="meeting.ics"' };
+const calendarHeaders = {
+  "content-type": "text/calendar; charset=utf-8",
+  "content-disposition": 'attachment; filename="meeting.ics"',
+};
 
 export const meetingRoutes = router()
   .openapi(
     createRoute({
-      method: "get", path: "/meetings", tags, summary: "Your meetings in all companies", ...asPerson,
+      method: "get",
+      path: "/meetings",
+      tags,
+      summary: "Your meetings in all companies",
+      ...asPerson,
       request: { query: MeetingQuery },
       responses: answers(pageOf(Meeting)),
     }),
@@ -22,7 +29,11 @@ export const meetingRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "get", path: "/companies/{id}/meetings", tags, summary: "Your meetings in one company", ...asPerson,
+      method: "get",
+      path: "/companies/{id}/meetings",
+      tags,
+      summary: "Your meetings in one company",
+      ...asPerson,
       request: { params: IdParam, query: MeetingQuery },
       responses: answers(pageOf(Meeting)),
     }),
@@ -30,7 +41,11 @@ export const meetingRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "post", path: "/teams/{id}/meetings", tags, summary: "Schedule a meeting or, without a start, start one now. Without invitees the whole team is invited", ...asPerson,
+      method: "post",
+      path: "/teams/{id}/meetings",
+      tags,
+      summary: "Schedule a meeting or, without a start, start one now. Without invitees the whole team is invited",
+      ...asPerson,
       request: { params: IdParam, body: optionalJsonBody(MeetingInput) },
       responses: answers(Meeting),
     }),
@@ -38,7 +53,11 @@ export const meetingRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "get", path: "/meetings/{id}", tags, summary: "A meeting that you host or are invited to", ...asPerson,
+      method: "get",
+      path: "/meetings/{id}",
+      tags,
+      summary: "A meeting that you host or are invited to",
+      ...asPerson,
       request: { params: IdParam },
       responses: answers(Meeting),
     }),
@@ -46,7 +65,11 @@ export const meetingRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "patch", path: "/meetings/{id}", tags, summary: "Change or extend a meeting that you host", ...asPerson,
+      method: "patch",
+      path: "/meetings/{id}",
+      tags,
+      summary: "Change or extend a meeting that you host",
+      ...asPerson,
       request: { params: IdParam, body: jsonBody(MeetingChange) },
       responses: answers(Meeting),
     }),
@@ -54,26 +77,39 @@ export const meetingRoutes = router()
   )
   .openapi(
     createRoute({
-      method: "delete", path: "/meetings/{id}", tags, summary: "Cancel a meeting that you host", ...asPerson,
+      method: "delete",
+      path: "/meetings/{id}",
+      tags,
+      summary: "Cancel a meeting that you host",
+      ...asPerson,
       request: { params: IdParam, query: CancelQuery },
       responses: answers(Meeting),
     }),
-    async (c) => c.json(await cancelMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("query").scope), 200),
+    async (c) =>
+      c.json(await cancelMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("query").scope), 200),
   )
   .openapi(
     createRoute({
-      method: "put", path: "/meetings/{id}/answer", tags, summary: "Say whether you will come", ...asPerson,
+      method: "put",
+      path: "/meetings/{id}/answer",
+      tags,
+      summary: "Say whether you will come",
+      ...asPerson,
       request: { params: IdParam, body: jsonBody(z.object({ answer: Answer })) },
       responses: answers(Meeting),
     }),
-    async (c) => c.json(await answerMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").answer), 200),
+    async (c) =>
+      c.json(await answerMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json").answer), 200),
   )
   .openapi(
     createRoute({
-      method: "get", path: "/meetings/{id}/calendar.ics", tags, summary: "The meeting as a calendar entry", ...asPerson,
+      method: "get",
+      path: "/meetings/{id}/calendar.ics",
+      tags,
+      summary: "The meeting as a calendar entry",
+      ...asPerson,
       request: { params: IdParam },
       responses: answersFile("An iCalendar file"),
     }),
     async (c) => c.body(await calendarFile(c.env, c.var.userId, c.req.valid("param").id), 200, calendarHeaders),
-  )
-;
+  );

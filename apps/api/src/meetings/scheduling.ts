@@ -21,7 +21,8 @@ const planning = { name: "meetings", points: 600, seconds: 60 * 60 };
 
 function comingStart(work: Work, startAt: string): Date {
   const start = new Date(startAt);
-  if (start.getTime() < work.now.getTime() - meetingLimits.lateStartMs) throw invalid({ startAt: "The start is in the past" });
+  if (start.getTime() < work.now.getTime() - meetingLimits.lateStartMs)
+    throw invalid({ startAt: "The start is in the past" });
   return start;
 }
 
@@ -36,12 +37,18 @@ function weeksLater(start: Date, weeks: number, timeZone: string): Date {
 async function chosenInvitees(work: Work, teamId: string, hostCardId: string, cardIds?: string[]): Promise<string[]> {
   if (cardIds) await requireInTeam(work, teamId, cardIds);
   const chosen =
-    cardIds ?? (await work.db.select().from(teamMembers).where(eq(teamMembers.teamId, teamId))).map(({ cardId }) => cardId);
+    cardIds ??
+    (await work.db.select().from(teamMembers).where(eq(teamMembers.teamId, teamId))).map(({ cardId }) => cardId);
   return [...new Set(chosen)].filter((cardId) => cardId !== hostCardId);
 }
 
 /** Returns the first occurrence. */
-export async function createMeeting(parts: Parts, userId: string, teamId: string, input: MeetingInput): Promise<Meeting> {
+export async function createMeeting(
+  parts: Parts,
+  userId: string,
+  teamId: string,
+  input: MeetingInput,
+): Promise<Meeting> {
   const { team, card } = await ownTeam(parts, userId, teamId);
   await parts.rateLimits.spend(planning, card.id);
   const { startAt, occurrences = 1, timeZone = "UTC" } = input;
@@ -75,7 +82,12 @@ export async function createMeeting(parts: Parts, userId: string, teamId: string
   });
 }
 
-export async function editMeeting(parts: Parts, userId: string, meetingId: string, change: MeetingChange): Promise<Meeting> {
+export async function editMeeting(
+  parts: Parts,
+  userId: string,
+  meetingId: string,
+  change: MeetingChange,
+): Promise<Meeting> {
   const attendance = await ownMeeting(parts, userId, meetingId);
   requireHost(attendance, "change a meeting");
   await parts.rateLimits.spend(planning, attendance.card.id);
@@ -91,7 +103,9 @@ export async function editMeeting(parts: Parts, userId: string, meetingId: strin
     const isRevised = isMoved || next.title !== meeting.title || next.durationMin !== meeting.durationMin;
 
     const former = new Set(await inviteesOf(work, meeting));
-    const invitees = inviteeCardIds ? new Set(await chosenInvitees(work, meeting.teamId, meeting.hostCardId, inviteeCardIds)) : former;
+    const invitees = inviteeCardIds
+      ? new Set(await chosenInvitees(work, meeting.teamId, meeting.hostCardId, inviteeCardIds))
+      : former;
     const [added, dropped] = [invitees.difference(former), former.difference(invitees)];
     await invite(work, [meetingId], [...added]);
     await uninvite(work, meeting, [...dropped]);
@@ -103,7 +117,10 @@ export async function editMeeting(parts: Parts, userId: string, meetingId: strin
       Object.assign(draft, fields, { startAt: next.startAt, edition: meeting.edition + 1 });
       freeSeats(draft, (seat) => dropped.has(seat.cardId));
     };
-    const edited = await changeMeeting(work, meeting, revise, { details: true, reason: isMoved ? undefined : "removed" });
+    const edited = await changeMeeting(work, meeting, revise, {
+      details: true,
+      reason: isMoved ? undefined : "removed",
+    });
     if (edited.state === "scheduled") {
       await mailMeetings(work, "invited", [edited], [...added]);
       await mailMeetings(work, "uninvited", [edited], [...dropped]);
@@ -115,27 +132,43 @@ export async function editMeeting(parts: Parts, userId: string, meetingId: strin
 
 /** The rows must be locked. Each invitee gets one mail, about those of them that they were invited to. */
 export async function cancelAll(work: Work, rows: readonly MeetingRow[]): Promise<void> {
-  const cancel = (draft: MeetingRow): void => void Object.assign(draft, { state: "cancelled", edition: draft.edition + 1 });
+  const cancel = (draft: MeetingRow): void =>
+    void Object.assign(draft, { state: "cancelled", edition: draft.edition + 1 });
   const byInvitee = new Map<string, MeetingRow[]>();
   for (const row of rows.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime())) {
     const cancelled = await changeMeeting(work, row, cancel);
     if (row.state !== "scheduled") continue;
-    for (const cardId of await inviteesOf(work, row)) byInvitee.set(cardId, [...(byInvitee.get(cardId) ?? []), cancelled]);
+    for (const cardId of await inviteesOf(work, row))
+      byInvitee.set(cardId, [...(byInvitee.get(cardId) ?? []), cancelled]);
   }
   for (const group of Map.groupBy(byInvitee, ([, theirs]) => theirs.map(({ id }) => id).join()).values()) {
     const [, theirs] = only(group);
-    await mailMeetings(work, "cancelled", theirs, group.map(([cardId]) => cardId));
+    await mailMeetings(
+      work,
+      "cancelled",
+      theirs,
+      group.map(([cardId]) => cardId),
+    );
   }
 }
 
-export function cancelMeeting(parts: Parts, userId: string, meetingId: string, scope: "one" | "rest"): Promise<Meeting> {
+export function cancelMeeting(
+  parts: Parts,
+  userId: string,
+  meetingId: string,
+  scope: "one" | "rest",
+): Promise<Meeting> {
   return transact(parts, async (work) => {
     const attendance = await ownMeeting(work, userId, meetingId);
     requireHost(attendance, "cancel a meeting");
     const { seriesId, startAt, state } = attendance.meeting;
     if (state === "ended") throw overRefusal(state);
-    const later = scope === "rest" && seriesId ? and(eq(meetings.seriesId, seriesId), gte(meetings.startAt, startAt)) : undefined;
-    await cancelAll(work, await lockMeetings(work, and(isNotNull(meetings.dueAt), or(eq(meetings.id, meetingId), later))));
+    const later =
+      scope === "rest" && seriesId ? and(eq(meetings.seriesId, seriesId), gte(meetings.startAt, startAt)) : undefined;
+    await cancelAll(
+      work,
+      await lockMeetings(work, and(isNotNull(meetings.dueAt), or(eq(meetings.id, meetingId), later))),
+    );
     return viewMeeting(work, meetingId);
   });
 }

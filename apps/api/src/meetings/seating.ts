@@ -62,7 +62,8 @@ export function takeSeat(
   if (window !== "open") throw overRefusal(window);
   const own = seatOf(room, person.cardId);
   if (own) return Object.assign(own, person);
-  if (room.seats.length >= caps.seats) throw conflict("room_full", `This meeting is full: it holds ${caps.seats} people`);
+  if (room.seats.length >= caps.seats)
+    throw conflict("room_full", `This meeting is full: it holds ${caps.seats} people`);
   const heldUntil = now + meetingLimits.seatHoldMs;
   const seat = { ...person, video: hasFreeVideo(room, caps), heldUntil, linkId: null, opening: null };
   room.seats.push(seat);

@@ -44,7 +44,11 @@ function giveSeatTo(work: Work, link: Link, draft: MeetingRow, seat: SeatState):
   seat.opening = { id: newId(), tokenHash: seat.tokenHash };
 }
 
-export async function openMedia(parts: Parts, link: Link, { meetingId, roomToken }: ClientEventOf<"media.open">): Promise<void> {
+export async function openMedia(
+  parts: Parts,
+  link: Link,
+  { meetingId, roomToken }: ClientEventOf<"media.open">,
+): Promise<void> {
   const turnAway = (reason: UnseatReason): void => link.send({ type: "meeting.unseated", meetingId, reason });
   try {
     await transact(parts, async (work) => {
@@ -76,7 +80,8 @@ export function requestShare(parts: Parts, link: Link, { meetingId }: ClientEven
     const { meeting, card } = await lockOwnMeeting(work, link.userId, meetingId);
     const { share } = await changeMeeting(work, meeting, (draft) => {
       requireSeat(draft, card.id);
-      if (!draft.share || draft.share.cardId === card.id) draft.share = { cardId: card.id, linkId: link.id, heldUntil: null };
+      if (!draft.share || draft.share.cardId === card.id)
+        draft.share = { cardId: card.id, linkId: link.id, heldUntil: null };
     });
     if (share && share.cardId !== card.id) {
       const sharer = only(await work.db.select().from(cards).where(eq(cards.id, share.cardId)));

@@ -27,7 +27,12 @@ const strokeView = ({ meetingId, authorCardId, seq, epoch, createdAt }: StrokeRo
   createdAt: createdAt.toISOString(),
 });
 
-export async function listStrokes(parts: Parts, userId: string, meetingId: string, query: PageQuery): Promise<Page<Stroke>> {
+export async function listStrokes(
+  parts: Parts,
+  userId: string,
+  meetingId: string,
+  query: PageQuery,
+): Promise<Page<Stroke>> {
   const { meeting } = await ownMeeting(parts, userId, meetingId);
   const [epoch, seq = 0] = readCursor(query.cursor, SeqCursor) ?? [];
   const after = epoch === meeting.boardEpoch ? seq : 0;
@@ -38,18 +43,39 @@ export async function listStrokes(parts: Parts, userId: string, meetingId: strin
     .orderBy(strokes.seq)
     .limit(query.limit + 1);
   const inked = rows.flatMap((row) => (row.ink ? [strokeView(row, row.ink)] : []));
-  return toPage(inked, query.limit, (stroke) => [stroke.epoch, stroke.seq], (stroke) => stroke);
+  return toPage(
+    inked,
+    query.limit,
+    (stroke) => [stroke.epoch, stroke.seq],
+    (stroke) => stroke,
+  );
 }
 
-async function store(work: Work, userId: string, { meetingId, stroke, epoch }: ClientEventOf<"whiteboard.stroke">): Promise<Outcome> {
+async function store(
+  work: Work,
+  userId: string,
+  { meetingId, stroke, epoch }: ClientEventOf<"whiteboard.stroke">,
+): Promise<Outcome> {
   const { meeting, card } = await lockOwnMeeting(work, userId, meetingId);
   requireSeat(meeting, card.id);
   if (epoch !== undefined && epoch < meeting.boardEpoch) return "cleared";
   const seq = meeting.strokeCount + 1;
-  const row = { meetingId, id: stroke.id, authorCardId: card.id, epoch: meeting.boardEpoch, seq, ink: stroke, createdAt: work.now };
+  const row = {
+    meetingId,
+    id: stroke.id,
+    authorCardId: card.id,
+    epoch: meeting.boardEpoch,
+    seq,
+    ink: stroke,
+    createdAt: work.now,
+  };
   const inserted = await work.db.insert(strokes).values(row).onConflictDoNothing().returning({ id: strokes.id });
   if (inserted.length === 0) {
-    const same = and(eq(strokes.meetingId, meetingId), eq(strokes.id, stroke.id), eq(strokes.epoch, meeting.boardEpoch));
+    const same = and(
+      eq(strokes.meetingId, meetingId),
+      eq(strokes.id, stroke.id),
+      eq(strokes.epoch, meeting.boardEpoch),
+    );
     return (await work.db.$count(strokes, same)) > 0 ? "stored" : "cleared";
   }
   if (seq > board.maxStrokes) throw conflict("board_full", "The whiteboard is full. The host can clear it");
@@ -78,9 +104,16 @@ const roomQuery = ({ db }: Parts) =>
     .where(eq(meetings.id, sql.placeholder("meetingId")))
     .prepare("whiteboard_room");
 
-export async function relayDrawing(parts: Parts, link: Link, { epoch, ...drawing }: ClientEventOf<"whiteboard.drawing">): Promise<void> {
+export async function relayDrawing(
+  parts: Parts,
+  link: Link,
+  { epoch, ...drawing }: ClientEventOf<"whiteboard.drawing">,
+): Promise<void> {
   const [room] = await parts.once(roomQuery).execute({ meetingId: drawing.meetingId });
-  const { cardId } = found(room?.seats.find((seat) => seat.userId === link.userId), "Call");
+  const { cardId } = found(
+    room?.seats.find((seat) => seat.userId === link.userId),
+    "Call",
+  );
   if (!room || (epoch !== undefined && epoch < room.boardEpoch)) return;
   const others = peopleInRoom(room).filter((userId) => userId !== link.userId);
   parts.hub.publish(others, { ...drawing, cardId });
@@ -98,6 +131,8 @@ export function clearBoard(parts: Parts, link: Link, { meetingId }: ClientEventO
       .where(and(eq(strokes.meetingId, meetingId), eq(strokes.epoch, meeting.boardEpoch)));
     const boardEpoch = meeting.boardEpoch + 1;
     work.publish(peopleInRoom(meeting), { type: "whiteboard.cleared", meetingId, epoch: boardEpoch });
-    await changeMeeting(work, meeting, (draft) => Object.assign(draft, { boardEpoch, strokeCount: 0 }), { details: true });
+    await changeMeeting(work, meeting, (draft) => Object.assign(draft, { boardEpoch, strokeCount: 0 }), {
+      details: true,
+    });
   });
 }
