@@ -87,6 +87,9 @@ test("a call goes on without its host, who comes back as host", async () => {
   await ann.post(`${path}/leave`);
   expect((await ben.call("POST", `${path}/seats/${cy.card.id}/mute`)).status).toBe(403);
   await ann.post(`${path}/join`);
+  const sending = { microphone: true, camera: false, screen: false };
+  socket.send({ type: "media.signal", meetingId: id, signal: { kind: "sending", sending } });
+  await socket.settle();
   await ann.post(`${path}/seats/${cy.card.id}/mute`);
   await socket.next("media.signal", ({ signal }) => signal.kind === "muted");
 });

@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { Refusal } from "@partners/api/http/refusal";
 import { freeSeats, holdSeat, nextDue, releaseHold, seatOf, settle, takeSeat } from "@partners/api/meetings/seating";
 import { forcedEndOf, opensAt } from "@partners/contracts/meeting-rules";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const caps = { seats: 4, videoSeats: 2 };
 const MINUTE = 60_000;
