@@ -42,7 +42,7 @@ function expectSound(before, room, now) {
   }
 }
 
-test("whatever people do, states only advance, caps hold, and the clock is never needed before it is due", () => {
+test("whatever people do, states only advance, caps hold, and the clock is never needed before it is due", async () => {
   const property = fc.property(fc.array(Step, { maxLength: 60, size: "max" }), (steps) => {
     const room = {
       state: "scheduled",
@@ -70,5 +70,5 @@ test("whatever people do, states only advance, caps hold, and the clock is never
       expectSound(before, room, now);
     }
   });
-  fc.assert(property, { seed: 5, numRuns: 300 });
+  await fc.assert(property, { seed: 5, numRuns: 300 });
 });
