@@ -4,6 +4,8 @@ import { generateSW } from "workbox-build";
 await generateSW({
   globDirectory: "dist",
   globPatterns: ["index.html", "icon.png", "_expo/**/*.{js,css}", "assets/assets/**"],
+  // The HEIC converter is large, and only for those who pick such a photo.
+  globIgnores: ["**/heic*"],
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   swDest: "dist/worker.js",

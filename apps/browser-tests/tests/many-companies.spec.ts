@@ -38,7 +38,10 @@ const withTray = (context) =>
   });
 const tray = (page) => page.evaluate(() => [...window.tray].map(({ text }) => text));
 
-test("check 12: a company that was left is gone from home and from every device, and its chats are out of reach", async ({ server, openApp }) => {
+test("check 12: a company that was left is gone from home and from every device, and its chats are out of reach", async ({
+  server,
+  openApp,
+}) => {
   const { mei, samSocket, alder, birch } = await sharedCompanies(server);
   await say(samSocket, birch.channel, "Birch prices for spring");
   const [page, away] = await Promise.all([openApp(mei, birch.chat), openApp(mei, birch.chat)]);
@@ -67,7 +70,10 @@ test("check 12: a company that was left is gone from home and from every device,
   expect((await mei.call("GET", `/channels/${birch.channel.id}/messages`)).status).toBe(404);
 });
 
-test("three messages reach B while A is open: B shows 3, also after a restart, and 0 once read elsewhere", async ({ server, openApp }) => {
+test("three messages reach B while A is open: B shows 3, also after a restart, and 0 once read elsewhere", async ({
+  server,
+  openApp,
+}) => {
   const { mei, samSocket, alder, birch } = await sharedCompanies(server);
   const page = await openApp(mei, `c/${alder.id}`);
   await switcher(page, alder).click();
@@ -102,7 +108,10 @@ test("tapping B's notification while in A opens B's chat, and Back stays in B", 
   await expect(page.getByRole("tab", { selected: true })).toContainText("Chats");
 });
 
-test("through twenty switches, posts, messages and typing show only that company's cards", async ({ server, openApp }) => {
+test("through twenty switches, posts, messages and typing show only that company's cards", async ({
+  server,
+  openApp,
+}) => {
   const { mei, sam, samSocket, alder, birch } = await sharedCompanies(server);
   for (const { team, channel } of [alder, birch]) {
     await sam.post(`/teams/${team.id}/topics`, { title: "Delivery dates", body: "" });
@@ -130,7 +139,10 @@ test("through twenty switches, posts, messages and typing show only that company
   }
 });
 
-test("signing out offline leaves nothing for the next person: no cache, draft, notification or queued message", async ({ server, openApp }) => {
+test("signing out offline leaves nothing for the next person: no cache, draft, notification or queued message", async ({
+  server,
+  openApp,
+}) => {
   const { mei, samSocket, alder, birch } = await sharedCompanies(server);
   const page = await openApp(mei, "settings", { prepare: withTray });
   await page.getByLabel(/^Companies/).click();
@@ -170,6 +182,9 @@ test("signing out offline leaves nothing for the next person: no cache, draft, n
   await composer(page).fill("Noor here");
   await button(page, "Send").click();
   await samSocket.next("message.new", ({ message }) => message.text === "Noor here");
-  expect((await mei.list(`/channels/${alder.channel.id}/messages`)).map(({ text }) => text)).toEqual(["Noor here", "Sent in time"]);
+  expect((await mei.list(`/channels/${alder.channel.id}/messages`)).map(({ text }) => text)).toEqual([
+    "Noor here",
+    "Sent in time",
+  ]);
   expect(await storedText(page)).not.toMatch(new RegExp(`${mei.id}|Birch|Queued|Draft for`));
 });

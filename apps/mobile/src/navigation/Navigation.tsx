@@ -5,7 +5,7 @@ import { useAccounts } from "../session";
 import { useColors } from "../theme";
 import { DialogsProvider } from "../ui";
 import { IncomingLinks, keepForSignIn } from "./IncomingLinks";
-import { awaitsSignIn, linkConfig, stackAt } from "./links";
+import { addressOf, awaitsSignIn, linkConfig, stackAt } from "./links";
 import { RootStack } from "./RootStack";
 
 /** Mounted anew for each account and server. `overlays` lie above the screens, and can navigate. */
@@ -23,7 +23,13 @@ export function Navigation({ signedIn, overlays }: { signedIn: boolean; overlays
         ...DefaultTheme,
         colors: { primary: accentText, background: surface, card: surface, text, border, notification: danger },
       }}
-      linking={{ enabled: Platform.OS === "web", prefixes: [], config: linkConfig, getStateFromPath }}
+      linking={{
+        enabled: Platform.OS === "web",
+        prefixes: [],
+        config: linkConfig,
+        getStateFromPath,
+        getPathFromState: addressOf,
+      }}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >

@@ -28,8 +28,14 @@ export const linkConfig: LinkingOptions<RootParams>["config"] = {
 
 export const pathOf = (target: Target): string => getPathFromState({ routes: [target] }, linkConfig);
 
-export const currentPath = (state?: NavigationState): string | null =>
-  state ? getPathFromState(state, linkConfig) : null;
+/** A workspace's tab is one of its parameters, so its inner navigator adds nothing to the address. */
+export function addressOf(state: Parameters<typeof getPathFromState>[0]): string {
+  const top = state.routes.at(-1);
+  return getPathFromState(
+    top?.name === "Workspace" ? { routes: [{ name: top.name, params: top.params }] } : state,
+    linkConfig,
+  );
+}
 
 export function isOpenTo(routeName: string, signedIn: boolean): boolean {
   const access = rules[routeName]?.access;

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent } from "react";
 import * as z from "zod";
 import { useOpen } from "../../navigation";
-import { currentPath } from "../../navigation/links";
+import { addressOf } from "../../navigation/links";
 import { notifications } from "../../platform/notifications";
 import { type Session, useCompanies, useSession } from "../../session";
 import { notifierOf } from "./notifier";
@@ -25,7 +25,10 @@ export function NotificationTaps(): null {
   useEffect(() => notifications.onTap((path) => open(path)), []);
 
   useEffect(() => {
-    const report = (): void => notifierOf(session).view(currentPath(container?.getRootState()));
+    const report = (): void => {
+      const state = container?.getRootState();
+      if (state) notifierOf(session).view(addressOf(state));
+    };
     report();
     return container?.addListener("state", report);
   }, [container, session]);

@@ -24,7 +24,7 @@ interface Reminder extends Notice {
 const inCompany = (companyId: string) => (id: string) => id.startsWith(`${companyId} `);
 
 class Notifier {
-  private viewing: string | null = null;
+  private viewing?: string;
   private readonly session: Session;
   private reminders?: Reminder[];
   private scheduled?: string;
@@ -43,9 +43,9 @@ class Notifier {
   }
 
   /** Records the address of the screen in front. */
-  view(path: string | null): void {
+  view(path: string): void {
     this.viewing = path;
-    if (path) this.dismiss(path);
+    this.dismiss(path);
   }
 
   /** Replaces all scheduled reminders. */
