@@ -1,6 +1,121 @@
-import type { ReactElement } from "react";
-import { Screen } from "../../ui";
+import type { Channel } from "@partners/contracts/chats";
+import { limits } from "@partners/contracts/limits";
+import { useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
+import { useCompany, useSession } from "../../session";
+import { Banner, EmptyState, Loading, QueryView, Screen } from "../../ui";
+import { Composer } from "../composer/Composer";
+import type { Draft } from "../composer/drafts";
+import { channelsQuery, readMarksQuery } from "./channels";
+import { ChatAvatar } from "./ChatAvatar";
+import { entriesOf } from "./entries";
+import { type ChatPlace, forgetOlder, historyQuery, messagesOf } from "./history";
+import { MessageList } from "./MessageList";
+import { outboxOf } from "./outbox";
+import { StatusLine, TYPING_EVERY_MS } from "./StatusLine";
+import { useChatFace } from "./useChatFace";
 
-export function ConversationScreen(): ReactElement {
-  return <Screen title="Conversation">{null}</Screen>;
+const GONE = "This chat is no longer available.";
+
+function ChatComposer({ channel, audience }: { channel: Channel; audience: string }): ReactElement {
+  const { id: channelId, companyId, teamId } = channel;
+  const session = useSession();
+  const senderCardId = useCompany().card.id;
+  const typedAt = useRef(-Infinity);
+
+  function onTyping(): void {
+    if (performance.now() - typedAt.current < TYPING_EVERY_MS) return;
+    typedAt.current = performance.now();
+    session.socket.send({ type: "typing", channelId });
+  }
+
+  function onSend(draft: Draft): Promise<void> {
+    typedAt.current = -Infinity;
+    const sentAt = new Date(session.socket.now()).toISOString();
+    return outboxOf(session).add({
+      ...draft,
+      clientId: randomUUID(),
+      companyId,
+      teamId,
+      channelId,
+      senderCardId,
+      sentAt,
+    });
+  }
+
+  return (
+    <Composer
+      target={{ companyId, teamId, name: `chat/${channelId}` }}
+      audience={audience}
+      label="Message"
+      maxLength={limits.messageText}
+      onSend={onSend}
+      onTyping={onTyping}
+    />
+  );
+}
+
+function Messages({ channel, name }: { channel: Channel; name: string }): ReactElement {
+  const { id: channelId, companyId } = channel;
+  const session = useSession();
+  const history = useQuery(historyQuery(session, { companyId, channelId }));
+  useQuery({ ...readMarksQuery(session, companyId, channelId), notifyOnChangeProps: [] });
+  useEffect(() => () => forgetOlder(session, { companyId, channelId }), [session, companyId, channelId]);
+  const outbox = outboxOf(session);
+  const queued = useSyncExternalStore(outbox.subscribe, outbox.getSnapshot);
+  const entries = entriesOf(
+    messagesOf(history.data),
+    queued.filter((message) => message.channelId === channelId),
+  );
+  return (
+    <>
+      {entries.length > 0 && !history.isLoading ? (
+        <MessageList channel={channel} entries={entries} />
+      ) : (
+        <QueryView query={history} missing={GONE}>
+          {() => <EmptyState icon="message-circle" message={`No messages yet. Say hello to ${name}.`} />}
+        </QueryView>
+      )}
+      <StatusLine channel={channel} last={entries.at(-1)} />
+    </>
+  );
+}
+
+function Conversation({ channel }: { channel: Channel }): ReactElement {
+  const company = useCompany();
+  const face = useChatFace(channel);
+  return (
+    <Screen
+      title={face.name}
+      subtitle={face.title ? `${face.title} · ${company.name}` : company.name}
+      leading={<ChatAvatar face={face} size={30} />}
+      footer={
+        channel.readOnly ? (
+          <Banner icon="lock" message="You no longer share a team, so this chat is read-only." />
+        ) : (
+          <ChatComposer channel={channel} audience={face.name} />
+        )
+      }
+    >
+      <Messages channel={channel} name={face.name} />
+    </Screen>
+  );
+}
+
+export function ConversationScreen({ companyId, channelId }: ChatPlace): ReactElement {
+  const channels = useQuery({
+    ...channelsQuery(useSession(), companyId),
+    // A chat that was begun elsewhere a moment ago may be missing from a list that still counts as fresh.
+    refetchOnMount: ({ state }) => state.data?.some(({ id }) => id === channelId) || "always",
+  });
+  const channel = channels.data?.find(({ id }) => id === channelId);
+  if (channel) return <Conversation key={channelId} channel={channel} />;
+  return (
+    <Screen title="Chat">
+      <QueryView query={channels} missing={GONE}>
+        {() => (channels.isFetching ? <Loading /> : <EmptyState icon="lock" message={GONE} />)}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,116 @@
+import type { Channel } from "@partners/contracts/chats";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type NativeScrollEvent, StyleSheet, View } from "react-native";
+import { useCompany, useOnline, useSession } from "../../session";
+import { size, space } from "../../theme";
+import { Button, plural, Text } from "../../ui";
+import { type Entry, isQueued, keyOfEntry, leadOf } from "./entries";
+import { loadOlder } from "./history";
+import { MessageRow } from "./MessageRow";
+import { useInView } from "./useInView";
+import { useMessageActions } from "./useMessageActions";
+
+/** Of the list's height. Within it, the list follows new messages and they count as read. */
+const NEAR_END = 0.25;
+const keepPlace = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: NEAR_END,
+  animateAutoScrollToBottom: false,
+};
+
+const isNearEnd = ({ contentSize, contentOffset, layoutMeasurement: { height } }: NativeScrollEvent): boolean =>
+  contentSize.height - contentOffset.y - height <= height * NEAR_END;
+
+/** Marks what is shown as read, again after a lost connection. */
+function useMarkRead({ id: channelId, unread }: Channel, seq: number, atEnd: boolean): void {
+  const { socket } = useSession();
+  const due = useInView() && atEnd && unread > 0;
+  useEffect(() => {
+    if (!due) return undefined;
+    const mark = (): boolean => socket.send({ type: "read", channelId, seq });
+    mark();
+    return socket.on("ready", mark);
+  }, [socket, channelId, seq, due]);
+}
+
+export function MessageList({ channel, entries }: { channel: Channel; entries: Entry[] }): ReactElement {
+  const session = useSession();
+  const ownCardId = useCompany().card.id;
+  const online = useOnline();
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [atEnd, setAtEnd] = useState(true);
+  const onActions = useMessageActions(ownCardId);
+  const older = useMutation({
+    mutationFn: () => loadOlder(session, { companyId: channel.companyId, channelId: channel.id }),
+  });
+  const seqs = entries.flatMap((entry) => (isQueued(entry) ? [] : entry.seq));
+  const hasOlder = (seqs[0] ?? 1) > 1;
+  useMarkRead(channel, seqs.at(-1) ?? 0, atEnd);
+
+  const last = entries.at(-1);
+  const justWritten = last && isQueued(last) ? last.position : 0;
+  const shownPosition = useRef(justWritten);
+  useEffect(() => {
+    if (justWritten > shownPosition.current && !atEnd) list.current?.scrollToEnd({ animated: false });
+    shownPosition.current = justWritten;
+  }, [justWritten, atEnd]);
+
+  const start = !hasOlder
+    ? "This is the start of the chat"
+    : online
+      ? "Loading earlier messages…"
+      : "Earlier messages need a connection";
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        data={entries}
+        keyExtractor={keyOfEntry}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            entry={item}
+            lead={leadOf(item, entries[index - 1])}
+            own={item.senderCardId === ownCardId}
+            onActions={onActions}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.start}>
+            {hasOlder && older.isError && online ? (
+              <Button small kind="link" label="Load earlier messages" onPress={() => older.mutate()} />
+            ) : (
+              <Text variant="meta" color="muted">
+                {start}
+              </Text>
+            )}
+          </View>
+        }
+        maintainVisibleContentPosition={keepPlace}
+        onStartReached={() => hasOlder && !older.isPending && older.mutate()}
+        onStartReachedThreshold={0.5}
+        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
+        onLayout={() => atEnd && list.current?.scrollToEnd({ animated: false })}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
+      {atEnd ? null : (
+        <View style={styles.latest}>
+          <Button
+            small
+            icon="chevron-down"
+            label={channel.unread > 0 ? plural(channel.unread, "new message") : "Latest"}
+            onPress={() => list.current?.scrollToEnd({ animated: false })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  start: { height: size.touch, alignItems: "center", justifyContent: "center" },
+  latest: { position: "absolute", right: space.lg, bottom: space.sm },
+});

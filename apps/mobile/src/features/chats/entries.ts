@@ -1,0 +1,29 @@
+import type { QueuedMessage } from "@partners/client/outbox";
+import type { Message } from "@partners/contracts/chats";
+import { isSameDay } from "date-fns/isSameDay";
+
+/** A row of a conversation: a message that the server has, or one that is still on this device. */
+export type Entry = Message | QueuedMessage;
+
+const RUN_MS = 5 * 60 * 1000;
+
+export const isQueued = (entry: Entry): entry is QueuedMessage => "position" in entry;
+
+/** The same before and after it is sent, so that its row stays in place. */
+export const keyOfEntry = ({ senderCardId, clientId }: Entry): string => `${senderCardId} ${clientId}`;
+
+export function entriesOf(messages: Message[], queued: QueuedMessage[]): Entry[] {
+  const unsent = queued.filter((entry) =>
+    messages.every(({ clientId, senderCardId }) => clientId !== entry.clientId || senderCardId !== entry.senderCardId),
+  );
+  return [...messages, ...unsent];
+}
+
+/** What stands above a row: a day's divider and a heading, only a heading, or nothing within one sender's run. */
+export type Lead = "day" | "heading" | "none";
+
+export function leadOf(entry: Entry, previous: Entry | undefined): Lead {
+  if (!previous || !isSameDay(entry.sentAt, previous.sentAt)) return "day";
+  const soonAfter = Date.parse(entry.sentAt) - Date.parse(previous.sentAt) < RUN_MS;
+  return soonAfter && entry.senderCardId === previous.senderCardId ? "none" : "heading";
+}
