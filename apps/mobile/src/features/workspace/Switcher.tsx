@@ -24,7 +24,7 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
     <View
       role="navigation"
       aria-label="Your companies"
-      style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}
+      style={[styles.panel, { borderTopWidth: top, paddingBottom: bottom }]}
     >
       <Text role="heading" aria-level={2} variant="header" style={styles.title}>
         Your companies
@@ -55,7 +55,8 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: { flex: 1, backgroundColor: colors.field },
+  // The status bar is light on every screen, so the strip beneath it stays dark.
+  panel: { flex: 1, backgroundColor: colors.field, borderTopColor: colors.header },
   title: { padding: space.lg },
   card: {
     marginHorizontal: space.sm,
