@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { RTCView } from "react-native-webrtc";
+import type { VideoProps } from "./types";
+import type { Stream } from "./webrtc";
+
+/** Fills its parent. */
+export function Video({ stream, fit, mirror, onTop }: VideoProps<Stream>): ReactElement {
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      objectFit={fit}
+      mirror={mirror}
+      zOrder={onTop ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import type { VideoProps } from "./types";
+
+export function Video({ stream, fit, mirror }: VideoProps<MediaStream>): ReactElement {
+  return (
+    <video
+      ref={(element) => {
+        if (element && element.srcObject !== stream) element.srcObject = stream;
+      }}
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      disablePictureInPicture
+      tabIndex={-1}
+      style={{ position: "absolute", width: "100%", height: "100%", objectFit: fit, scale: mirror ? "-1 1" : "1" }}
+    />
+  );
+}
