@@ -11,6 +11,7 @@ const shared = {
   headerPressed: "rgba(255, 255, 255, 0.15)",
   scrim: "rgba(0, 0, 0, 0.4)",
   stage: "#000000",
+  overVideo: "rgba(0, 0, 0, 0.7)",
 };
 
 export const lightColors = {

@@ -2,6 +2,7 @@ import { lazy, type Routes } from "../../navigation/route";
 
 export type CallParams = {
   Call: { companyId: string; meetingId: string };
+  Board: { companyId: string; meetingId: string };
 };
 
 export const callRoutes: Routes<CallParams> = {
@@ -9,6 +10,12 @@ export const callRoutes: Routes<CallParams> = {
     path: "c/:companyId/call/:meetingId",
     access: "member",
     under: "meetings",
-    screen: lazy(async () => (await import("./CallScreen")).CallScreen),
+    screen: lazy(async () => (await import("./bundle")).CallScreen),
+  },
+  Board: {
+    path: "c/:companyId/board/:meetingId",
+    access: "member",
+    under: "meetings",
+    screen: lazy(async () => (await import("./bundle")).BoardScreen),
   },
 };

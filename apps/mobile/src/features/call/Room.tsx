@@ -1,0 +1,97 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAppNavigation } from "../../navigation";
+import { useCompany, useSession } from "../../session";
+import { space, themedStyles } from "../../theme";
+import { HeaderBar, IconButton, Row, Text } from "../../ui";
+import { CONTROL, DevicesButton, FlipButton, SensorButton, ShareButton } from "./Controls";
+import { currentCallOf } from "./current";
+import { useRoster } from "./hooks";
+import type { Focus } from "./layout";
+import type { MeetingCall } from "./meeting-call";
+import { Notices } from "./Notices";
+import { PeopleButton } from "./People";
+import { Stage } from "./Stage";
+
+/** What the person chose to look at, or else the share. A new share takes the stage. */
+function useFocus(cardIds: string[], sharerId: string | null): [Focus | null, (focus: Focus | null) => void] {
+  const [choice, setChoice] = useState<Focus | null>(null);
+  const [lastSharerId, setLastSharerId] = useState(sharerId);
+  if (sharerId !== lastSharerId) {
+    setLastSharerId(sharerId);
+    if (sharerId) setChoice(null);
+  }
+  const stands = choice?.kind !== "pinned" || (cardIds.includes(choice.cardId) && cardIds.length > 1);
+  return [(stands ? choice : null) ?? (sharerId ? { kind: "screen", cardId: sharerId } : null), setChoice];
+}
+
+export function Room({ call }: { call: MeetingCall }): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const company = useCompany();
+  const navigation = useAppNavigation();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const { meeting, room } = useRoster(call);
+  const [focus, setFocus] = useFocus(room.seats.map((seat) => seat.cardId), room.sharerCardId);
+  useFocusEffect(
+    useCallback(() => {
+      currentCallOf(session).setState({ inRoom: true });
+      return () => currentCallOf(session).setState({ inRoom: false });
+    }, [session]),
+  );
+
+  const hosting = meeting?.hostCardId === call.cardId;
+  const hasVideo = room.seats.find((seat) => seat.cardId === call.cardId)?.video ?? true;
+  const boardOpen = focus?.kind === "board";
+  const toggleBoard = (): void => {
+    call.state.setState({ drawerId: null });
+    setFocus(boardOpen ? null : { kind: "board" });
+  };
+  const leave = (): void => {
+    navigation.goBack();
+    call.leave();
+  };
+  return (
+    <View style={styles.room}>
+      <HeaderBar>
+        <IconButton icon="chevron-down" label="Minimise" color="onHeader" onPress={() => navigation.goBack()} />
+        <View style={styles.fill}>
+          <Text role="heading" variant="row" bold color="onHeader" numberOfLines={1}>
+            {meeting?.title ?? "Meeting"}
+          </Text>
+          <Text variant="meta" color="onHeaderMuted" numberOfLines={1}>
+            {company.name}
+          </Text>
+        </View>
+        <FlipButton local={call.local} />
+        <DevicesButton local={call.local} />
+        <PeopleButton call={call} seats={room.seats} hostId={meeting?.hostCardId} />
+      </HeaderBar>
+      <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+        <Notices call={call} meeting={meeting} hasVideo={hasVideo} onOpenBoard={boardOpen ? undefined : toggleBoard} />
+        <Stage call={call} seats={room.seats} hosting={hosting} focus={focus} onFocus={setFocus} />
+        <Row gap="md" style={styles.controls}>
+          <SensorButton local={call.local} sensor="microphone" />
+          <SensorButton local={call.local} sensor="camera" disabled={!hasVideo} />
+          <ShareButton call={call} sharerId={room.sharerCardId} />
+          <IconButton
+            {...CONTROL}
+            fill={boardOpen ? "accent" : CONTROL.fill}
+            icon="presentation"
+            label={boardOpen ? "Close whiteboard" : "Whiteboard"}
+            onPress={toggleBoard}
+          />
+          <IconButton {...CONTROL} fill="danger" icon="phone-off" label="Leave" onPress={leave} />
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  room: { flex: 1, backgroundColor: colors.stage },
+  fill: { flex: 1 },
+  controls: { justifyContent: "center", paddingVertical: space.md },
+}));
