@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: appId,
+    appleTeamId: process.env.PARTNERS_APPLE_TEAM,
     supportsTablet: true,
     associatedDomains: linkDomains.map((host) => `applinks:${host}`),
   },
@@ -56,6 +57,8 @@ const config: ExpoConfig = {
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: INK }],
     "expo-background-task",
     "expo-image",
+    "./plugins/android-calls",
+    "./plugins/ios-calls",
     "@react-native-community/datetimepicker",
   ],
 };

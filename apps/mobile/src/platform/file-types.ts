@@ -24,6 +24,8 @@ export interface DeviceFiles {
   upload(uri: string, url: string, transfer: Transfer): Promise<{ status: number; body: string }>;
   /** Downloads the file unless the folder holds it already, and hands it to the system. */
   open(file: Omit<PickedFile, "uri">, folder: Folder, url: () => Promise<string>, transfer: Transfer): Promise<void>;
+  /** Hands the system a file that the app has written itself. */
+  offer(file: Pick<PickedFile, "fileName" | "mimeType">, folder: Folder, text: string): Promise<void>;
   release(uri: string): void;
   removeFolder(folder: Folder): void;
 }

@@ -38,6 +38,11 @@ export const deviceFiles: DeviceFiles = {
     }
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
+  async offer({ fileName, mimeType }, folder, text) {
+    const file = fileIn(folder, sanitize(fileName, { replacement: "_" }));
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
   release(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();

@@ -28,6 +28,11 @@ export const deviceFiles: DeviceFiles = {
   async open({ fileName }, _folder, url) {
     Object.assign(document.createElement("a"), { href: await url(), download: fileName }).click();
   },
+  async offer({ fileName, mimeType }, _folder, text) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement("a"), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
+  },
   release: (uri) => URL.revokeObjectURL(uri),
   removeFolder() {},
 };

@@ -44,6 +44,7 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
 import PhoneOff from "lucide-react-native/icons/phone-off";
+import Pin from "lucide-react-native/icons/pin";
 import Plus from "lucide-react-native/icons/plus";
 import Presentation from "lucide-react-native/icons/presentation";
 import Reply from "lucide-react-native/icons/reply";
@@ -69,6 +70,7 @@ import Users from "lucide-react-native/icons/users";
 import Video from "lucide-react-native/icons/video";
 import VideoOff from "lucide-react-native/icons/video-off";
 import Volume2 from "lucide-react-native/icons/volume-2";
+import WifiLow from "lucide-react-native/icons/wifi-low";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
 
@@ -120,6 +122,7 @@ export const glyphs = {
   pencil: Pencil,
   phone: Phone,
   "phone-off": PhoneOff,
+  pin: Pin,
   plus: Plus,
   presentation: Presentation,
   reply: Reply,
@@ -145,6 +148,7 @@ export const glyphs = {
   video: Video,
   "video-off": VideoOff,
   "volume-2": Volume2,
+  "wifi-low": WifiLow,
   "wifi-off": WifiOff,
   x: X,
 };

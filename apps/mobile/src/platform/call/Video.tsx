@@ -5,13 +5,12 @@ import type { VideoProps } from "./types";
 import type { Stream } from "./webrtc";
 
 /** Fills its parent. */
-export function Video({ stream, fit, mirror, onTop }: VideoProps<Stream>): ReactElement {
+export function Video({ stream, fit, mirror }: VideoProps<Stream>): ReactElement {
   return (
     <RTCView
       streamURL={stream.toURL()}
       objectFit={fit}
       mirror={mirror}
-      zOrder={onTop ? 1 : 0}
       style={StyleSheet.absoluteFill}
     />
   );
