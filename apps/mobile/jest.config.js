@@ -5,7 +5,7 @@ const esmOnly =
 
 module.exports = {
   preset: "jest-expo",
-  roots: ["<rootDir>/src"],
+  roots: ["<rootDir>/src", "<rootDir>/plugins"],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js", "./src/testing/native-modules.ts"],
   transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
