@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { board } from "@partners/contracts/whiteboard";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { Whiteboard } from "./whiteboard";
 
 const pen = { color: "#111827", width: 4 };

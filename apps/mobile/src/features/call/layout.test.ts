@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { layOut } from "./layout";
 
 const phone = { width: 378, height: 680 };
