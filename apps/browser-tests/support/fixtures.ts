@@ -18,15 +18,17 @@ interface Fixtures {
 interface WorkerFixtures {
   /** Tests share a server. A file that moves its clock takes its own with `test.use({ serverName })`. */
   serverName: string;
+  serverSettings: Record<string, string>;
   server: Server;
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   serverName: ["shared", { scope: "worker", option: true }],
+  serverSettings: [{}, { scope: "worker", option: true }],
 
   server: [
-    async ({ serverName }, use) => {
-      const server = await spawnServer(serverName);
+    async ({ serverName, serverSettings }, use) => {
+      const server = await spawnServer(serverName, serverSettings);
       await use(server);
       await server.stop();
     },

@@ -2,7 +2,7 @@
 import { createInterface } from "node:readline";
 import { startTestServer } from "@partners/testkit/server";
 
-const server = await startTestServer({ RATE_LIMITS: "off" });
+const server = await startTestServer({ RATE_LIMITS: "off", ...JSON.parse(process.argv[2]) });
 const orders = createInterface({ input: process.stdin })[Symbol.asyncIterator]();
 const { url, operatorKey, dataDir } = server;
 const report = () => process.send?.({ url, operatorKey, dataDir, aheadMs: server.now().getTime() - Date.now() });

@@ -3,9 +3,9 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
 /** The testkit's server in a process of its own, with the same ways to move its clock and restart it. */
-export async function spawnServer(name: string) {
+export async function spawnServer(name: string, settings: Record<string, string>) {
   const script = fileURLToPath(new URL("server-process.ts", import.meta.url));
-  const child = spawn("bun", [script], { stdio: ["pipe", "inherit", "inherit", "ipc"] });
+  const child = spawn("bun", [script, JSON.stringify(settings)], { stdio: ["pipe", "inherit", "inherit", "ipc"] });
   const exited = once(child, "exit");
   let latest: { url: string; operatorKey: string; dataDir: string; aheadMs: number };
 
