@@ -9,7 +9,7 @@ import { HeaderBar, IconButton, Row, Text } from "../../ui";
 import { CONTROL, DevicesButton, FlipButton, SensorButton, ShareButton } from "./Controls";
 import { currentCallOf } from "./current";
 import { useRoster } from "./hooks";
-import type { Focus } from "./layout";
+import type { Focus } from "@partners/client/call/layout";
 import type { MeetingCall } from "./meeting-call";
 import { Notices } from "./Notices";
 import { PeopleButton } from "./People";

@@ -7,7 +7,7 @@ import { space } from "../../theme";
 import { IconButton, Row, Text } from "../../ui";
 import { LiveBoard } from "../whiteboard/LiveBoard";
 import { useMedia } from "./hooks";
-import { type Focus, type Frame, type Layout, layOut, type Size } from "./layout";
+import { type Focus, type Frame, type Layout, layOut, type Size } from "@partners/client/call/layout";
 import type { MeetingCall } from "./meeting-call";
 import { ScreenTile, SeatTile } from "./Tile";
 

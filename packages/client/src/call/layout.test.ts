@@ -1,3 +1,4 @@
+import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 import { layOut } from "./layout";
 
