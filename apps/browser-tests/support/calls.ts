@@ -49,7 +49,9 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   approach: ({ openApp }, use) =>
-    use((person, { id, companyId }, options) => openApp(person, `c/${companyId}/call/${id}`, { prepare: watchMedia, ...options })),
+    use((person, { id, companyId }, options) =>
+      openApp(person, `c/${companyId}/call/${id}`, { prepare: watchMedia, ...options }),
+    ),
   enter: ({ approach }, use) =>
     use(async (...visit) => {
       const page = await approach(...visit);
@@ -90,6 +92,9 @@ export const expectSeesAndHears = (...pages: Page[]) =>
 export const tile = (page: Page, name: string) => page.getByRole("group", { name, exact: true });
 
 export async function expectPicture(page: Page, name: string) {
-  const width = () => tile(page, name).locator("video").evaluate((video: HTMLVideoElement) => video.videoWidth);
+  const width = () =>
+    tile(page, name)
+      .locator("video")
+      .evaluate((video: HTMLVideoElement) => video.videoWidth);
   await expect.poll(width, { message: `the picture of ${name}`, intervals: [100] }).toBeGreaterThan(0);
 }

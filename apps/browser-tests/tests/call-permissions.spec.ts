@@ -4,14 +4,23 @@ import { button, checkScreen, expect, visibleText } from "../support/fixtures";
 
 // This browser refuses whatever a test has not granted.
 test.use({
-  launchOptions: { executablePath: findProgram("chromium"), args: ["--use-fake-device-for-media-stream", "--deny-permission-prompts"] },
+  launchOptions: {
+    executablePath: findProgram("chromium"),
+    args: ["--use-fake-device-for-media-stream", "--deny-permission-prompts"],
+  },
 });
 
 const both = { permissions: ["camera", "microphone"] };
 
-test("check 11: with the camera denied, joining works with it off and a banner, and allowing it later needs no rejoin", async ({ server, enter }) => {
+test("check 11: with the camera denied, joining works with it off and a banner, and allowing it later needs no rejoin", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 2);
-  const [mei, omar] = await Promise.all([enter(people[0], meeting, both), enter(people[1], meeting, { permissions: ["microphone"] })]);
+  const [mei, omar] = await Promise.all([
+    enter(people[0], meeting, both),
+    enter(people[1], meeting, { permissions: ["microphone"] }),
+  ]);
   await expect(visibleText(omar, /Access to your camera is blocked/)).toBeVisible();
   await expect(button(omar, "Turn camera on")).toBeVisible();
   await expectSeesAndHears(omar);

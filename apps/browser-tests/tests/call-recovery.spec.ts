@@ -25,7 +25,10 @@ test("a call outlives a lost network and a restart of the API, with mute and sha
   await expect(tile(mei, "Omar Haddad").getByRole("img", { name: "Muted" })).toBeVisible();
 });
 
-test("a killed sharer frees the share, then the seat, and a cancelled prompt holds nothing", async ({ server, enter }) => {
+test("a killed sharer frees the share, then the seat, and a cancelled prompt holds nothing", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 2);
   const [mei, omar] = await Promise.all(people.map((person) => enter(person, meeting)));
   await mei.evaluate(() => {
@@ -40,7 +43,9 @@ test("a killed sharer frees the share, then the seat, and a cancelled prompt hol
 
   await omar.close();
   await expect(tile(mei, "Omar Haddad").getByText("Omar Haddad")).toBeVisible();
-  await expect.poll(async () => (await people[0].get(`/meetings/${meeting.id}`)).room.seats.some(({ held }) => held)).toBe(true);
+  await expect
+    .poll(async () => (await people[0].get(`/meetings/${meeting.id}`)).room.seats.some(({ held }) => held))
+    .toBe(true);
   await server.advance(6000);
   await expect(tile(mei, "Omar Haddad's screen")).toHaveCount(0);
   await button(mei, "Share screen").click();

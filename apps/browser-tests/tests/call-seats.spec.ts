@@ -3,7 +3,10 @@ import { button, checkScreen, expect, visibleText } from "../support/fixtures";
 
 test.use({ serverSettings: { MEETING_VIDEO_SEATS: "2" } });
 
-test("past the video cap a person has sound and the share only, until a freed seat is offered", async ({ server, enter }) => {
+test("past the video cap a person has sound and the share only, until a freed seat is offered", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 3);
   const [mei, omar] = await Promise.all([enter(people[0], meeting), enter(people[1], meeting)]);
   const priya = await enter(people[2], meeting);

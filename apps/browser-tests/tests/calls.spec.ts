@@ -1,11 +1,28 @@
 import { createCompany } from "@partners/testkit/people";
-import { expectPicture, expectRising, expectSeesAndHears, gather, laptop, received, test, tile, watchMedia } from "../support/calls";
+import {
+  expectPicture,
+  expectRising,
+  expectSeesAndHears,
+  gather,
+  laptop,
+  received,
+  test,
+  tile,
+  watchMedia,
+} from "../support/calls";
 import { button, checkScreen, expect, visibleText } from "../support/fixtures";
 
-test("check 9: two devices see each other, B's screen shows on A, and A's share is refused meanwhile", async ({ server, openApp, enter }) => {
+test("check 9: two devices see each other, B's screen shows on A, and A's share is refused meanwhile", async ({
+  server,
+  openApp,
+  enter,
+}) => {
   const host = await createCompany(server, "Harbor Foods");
   const team = await host.team("Suppliers");
-  const [mei, omar] = [await host.member("Mei Lin", [team], { title: "Purchasing lead" }), await host.member("Omar Haddad", [team])];
+  const [mei, omar] = [
+    await host.member("Mei Lin", [team], { title: "Purchasing lead" }),
+    await host.member("Omar Haddad", [team]),
+  ];
   const rival = await createCompany(server, "Rival Mills");
   await rival.admit(omar, [await rival.team("Vendors")], { displayName: "O. Haddad" });
 
@@ -36,7 +53,10 @@ test("check 9: two devices see each other, B's screen shows on A, and A's share 
   await expect(visibleText(b, "Rival Mills")).toBeVisible();
 });
 
-test("the lobby shows your picture, card and level, keeps your choices, and cannot be left for the room offline", async ({ server, approach }) => {
+test("the lobby shows your picture, card and level, keeps your choices, and cannot be left for the room offline", async ({
+  server,
+  approach,
+}) => {
   const { people, meeting } = await gather(server, 2);
   const page = await approach(people[1], meeting);
   await expectPicture(page, "Omar Haddad (you)");
@@ -58,7 +78,10 @@ test("the lobby shows your picture, card and level, keeps your choices, and cann
   await expect(button(page, "Unmute")).toBeVisible();
 });
 
-test("a call of three goes on without its host, who comes back as host, mutes one and removes another", async ({ server, enter }) => {
+test("a call of three goes on without its host, who comes back as host, mutes one and removes another", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 3);
   const [mei, omar, priya] = await Promise.all(people.map((person) => enter(person, meeting)));
   await expectPicture(omar, "Priya Raman");
@@ -86,7 +109,10 @@ test("a call of three goes on without its host, who comes back as host, mutes on
   await expect(tile(omar, "Priya Raman")).toHaveCount(0);
 });
 
-test("a minimised call keeps its sound, asks before another meeting, and moves to a second device as one tile", async ({ server, enter }) => {
+test("a minimised call keeps its sound, asks before another meeting, and moves to a second device as one tile", async ({
+  server,
+  enter,
+}) => {
   const { team, people, meeting } = await gather(server, 2);
   const [mei, omar] = await Promise.all(people.map((person) => enter(person, meeting)));
   await button(omar, "Minimise").click();
@@ -95,7 +121,10 @@ test("a minimised call keeps its sound, asks before another meeting, and moves t
   await checkScreen(omar, "floating");
 
   await people[0].post(`/teams/${team.id}/meetings`, { title: "Another matter" });
-  await omar.getByRole("button", { name: /^Join.*Another matter/ }).first().click();
+  await omar
+    .getByRole("button", { name: /^Join.*Another matter/ })
+    .first()
+    .click();
   await expect(visibleText(omar, "You are in another meeting")).toBeVisible();
   await button(omar, "Stay where I am").click();
   await button(omar, "Return to the meeting at Harbor Foods").click();
@@ -107,7 +136,10 @@ test("a minimised call keeps its sound, asks before another meeting, and moves t
   await expect(tile(mei, "Omar Haddad")).toHaveCount(1);
 });
 
-test("a member whom the company removes gets no more media, even if their app ignores the news", async ({ server, enter }) => {
+test("a member whom the company removes gets no more media, even if their app ignores the news", async ({
+  server,
+  enter,
+}) => {
   const { host, people, meeting } = await gather(server, 2);
   const [mei, omar] = await Promise.all(people.map((person) => enter(person, meeting)));
   await expectSeesAndHears(omar);

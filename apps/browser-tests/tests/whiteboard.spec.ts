@@ -29,29 +29,56 @@ async function draw(page: Page, ...points: number[][]) {
 /** Draws through a socket, and returns once all is stored. */
 async function scribble(socket, meetingId: string, count: number) {
   for (let index = 0; index < count; index++) {
-    const points = Array.from({ length: 30 }, (_, step) => [((index * 37) % 1400) + step * 6, ((index * 53) % 1100) + Math.round(40 + 30 * Math.sin(step / 3))]);
-    socket.send({ type: "whiteboard.stroke", meetingId, stroke: { id: crypto.randomUUID(), points, color: "#1264a3", width: 4 } });
+    const points = Array.from({ length: 30 }, (_, step) => [
+      ((index * 37) % 1400) + step * 6,
+      ((index * 53) % 1100) + Math.round(40 + 30 * Math.sin(step / 3)),
+    ]);
+    socket.send({
+      type: "whiteboard.stroke",
+      meetingId,
+      stroke: { id: crypto.randomUUID(), points, color: "#1264a3", width: 4 },
+    });
     await socket.next("whiteboard.settled");
   }
 }
 
-test("check 10: a stroke appears on the other device while it is drawn, and the picture is the same on a small phone", async ({ server, enter }) => {
+test("check 10: a stroke appears on the other device while it is drawn, and the picture is the same on a small phone", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 2);
-  const [a, b] = await Promise.all([enter(people[0], meeting, laptop), enter(people[1], meeting, { viewport: { width: 360, height: 640 } })]);
+  const [a, b] = await Promise.all([
+    enter(people[0], meeting, laptop),
+    enter(people[1], meeting, { viewport: { width: 360, height: 640 } }),
+  ]);
   await Promise.all([openBoard(a), openBoard(b)]);
 
-  await trace(a, Array.from({ length: 25 }, (_, step) => [800 + 300 * Math.cos((step * Math.PI) / 12), 600 + 300 * Math.sin((step * Math.PI) / 12)]));
+  await trace(
+    a,
+    Array.from({ length: 25 }, (_, step) => [
+      800 + 300 * Math.cos((step * Math.PI) / 12),
+      600 + 300 * Math.sin((step * Math.PI) / 12),
+    ]),
+  );
   await expect(strokes(b)).toHaveCount(1, { timeout: 2000 });
   await a.mouse.up();
   await a.getByRole("radio", { name: "Red pen" }).click();
   await a.getByRole("radio", { name: "Thick" }).click();
-  for (const corner of [[30, 30], [1570, 30], [30, 1170], [1570, 1170]]) await draw(a, corner);
+  for (const corner of [
+    [30, 30],
+    [1570, 30],
+    [30, 1170],
+    [1570, 1170],
+  ])
+    await draw(a, corner);
   await expect(strokes(b)).toHaveCount(5);
   await expect(strokes(b).last()).toHaveAttribute("stroke", "#dc2626");
   await expect(strokes(b).last()).toHaveAttribute("stroke-width", "22");
 
   const sheet = await paper(b).boundingBox();
-  const [circle, ...marks] = await strokes(b).evaluateAll((paths) => paths.map((path) => path.getBoundingClientRect().toJSON()));
+  const [circle, ...marks] = await strokes(b).evaluateAll((paths) =>
+    paths.map((path) => path.getBoundingClientRect().toJSON()),
+  );
   expect(circle.width / circle.height).toBeCloseTo(1, 1);
   await expect(paper(b)).toBeInViewport({ ratio: 1 });
   const inside = ({ x, y }) => x > sheet.x && y > sheet.y && x < sheet.x + sheet.width && y < sheet.y + sheet.height;
@@ -74,7 +101,10 @@ test("check 10: a stroke appears on the other device while it is drawn, and the 
   await expect(strokes(b)).toHaveCount(0);
 });
 
-test("after 200 strokes, a clear and 5 more, a newcomer sees those 5, and can export them afterwards", async ({ server, enter }) => {
+test("after 200 strokes, a clear and 5 more, a newcomer sees those 5, and can export them afterwards", async ({
+  server,
+  enter,
+}) => {
   const { people, meeting } = await gather(server, 2);
   await people[0].post(`/meetings/${meeting.id}/join`);
   const socket = await people[0].connect();
@@ -95,6 +125,7 @@ test("after 200 strokes, a clear and 5 more, a newcomer sees those 5, and can ex
   await checkScreen(page, "board-afterwards");
   const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export as a picture").click()]);
   expect(download.suggestedFilename()).toBe("Spring order review whiteboard.svg");
-  const countPaths = (text: string) => new DOMParser().parseFromString(text, "image/svg+xml").querySelectorAll("svg > path").length;
+  const countPaths = (text: string) =>
+    new DOMParser().parseFromString(text, "image/svg+xml").querySelectorAll("svg > path").length;
   expect(await page.evaluate(countPaths, await readFile(await download.path(), "utf8"))).toBe(5);
 });

@@ -1,6 +1,12 @@
 const { mkdir, writeFile } = require("node:fs/promises");
 const { join } = require("node:path");
-const { AndroidConfig, CodeGenerator, withAndroidManifest, withDangerousMod, withMainApplication } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withDangerousMod,
+  withMainApplication,
+} = require("expo/config-plugins");
 
 const SERVICE = "expo.modules.callsupport.CallService";
 const permissions = [
@@ -55,4 +61,6 @@ const withServiceIcon = (config) =>
 
 /** Screen capture, and the microphone in the background. */
 module.exports = (config) =>
-  withServiceIcon(withProjectionService(withCallService(AndroidConfig.Permissions.withPermissions(config, permissions))));
+  withServiceIcon(
+    withProjectionService(withCallService(AndroidConfig.Permissions.withPermissions(config, permissions))),
+  );

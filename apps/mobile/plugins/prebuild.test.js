@@ -9,7 +9,8 @@ const copy = mkdtempSync(join(tmpdir(), "partners-prebuild-"));
 const app = join(copy, "apps/mobile");
 const read = (path) => readFileSync(join(app, path), "utf8");
 const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", PARTNERS_APP_ID: "org.test.partners" };
-const run = (bin, ...args) => execFileSync(join(root, "node_modules/.bin", bin), args, { cwd: app, env, encoding: "utf8", stdio: "pipe" });
+const run = (bin, ...args) =>
+  execFileSync(join(root, "node_modules/.bin", bin), args, { cwd: app, env, encoding: "utf8", stdio: "pipe" });
 
 beforeAll(() => {
   for (const name of ["package.json", "app.config.ts", "assets", "plugins", "targets", "modules"])
@@ -23,10 +24,20 @@ afterAll(() => rmSync(copy, { recursive: true }));
 
 test("Android may capture the screen, and keep the microphone in the background", () => {
   const manifest = read("android/app/src/main/AndroidManifest.xml");
-  for (const name of ["CAMERA", "RECORD_AUDIO", "FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PROJECTION", "FOREGROUND_SERVICE_MICROPHONE"])
+  for (const name of [
+    "CAMERA",
+    "RECORD_AUDIO",
+    "FOREGROUND_SERVICE",
+    "FOREGROUND_SERVICE_MEDIA_PROJECTION",
+    "FOREGROUND_SERVICE_MICROPHONE",
+  ])
     expect(manifest).toContain(`<uses-permission android:name="android.permission.${name}"/>`);
-  expect(manifest).toMatch(/<service android:name="expo.modules.callsupport.CallService"[^>]*foregroundServiceType="microphone\|mediaPlayback"/);
-  expect(read("android/app/src/main/java/org/test/partners/MainApplication.kt")).toMatch(/super\.onCreate\(\)[^}]*enableMediaProjectionService = true/);
+  expect(manifest).toMatch(
+    /<service android:name="expo.modules.callsupport.CallService"[^>]*foregroundServiceType="microphone\|mediaPlayback"/,
+  );
+  expect(read("android/app/src/main/java/org/test/partners/MainApplication.kt")).toMatch(
+    /super\.onCreate\(\)[^}]*enableMediaProjectionService = true/,
+  );
   expect(read("android/app/src/main/res/drawable/ic_notification.xml")).toContain("@drawable/notification_icon");
   expect(readdirSync(join(app, "android/app/src/main/res/drawable-xhdpi"))).toContain("notification_icon.png");
 });
@@ -42,7 +53,8 @@ test("iOS plays in the background, and shares an App Group with its embedded bro
   expect(project).toContain("Broadcast.appex in Embed Foundation Extensions");
   const entitlements = new Set([...project.matchAll(/CODE_SIGN_ENTITLEMENTS = "?([^";]+)/g)].map(([, path]) => path));
   expect(entitlements.size).toBe(2);
-  for (const path of entitlements) expect(read(join("ios", path))).toContain("<string>group.org.test.partners</string>");
+  for (const path of entitlements)
+    expect(read(join("ios", path))).toContain("<string>group.org.test.partners</string>");
 });
 
 test.each(["android", "apple"])("the app's own native module is linked on %s", (platform) => {

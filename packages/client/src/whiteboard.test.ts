@@ -112,7 +112,8 @@ test("through any drops, clears and late fetches, the device ends with the serve
       },
     };
     for (const name of [...steps, "connect"]) actions[name]();
-    while (sent.length + down.length + fetches.length > 0) for (const name of ["up", "down", "fetched"]) actions[name]();
+    while (sent.length + down.length + fetches.length > 0)
+      for (const name of ["up", "down", "fetched"]) actions[name]();
 
     expect(whiteboard.getSnapshot()).toEqual({ stored: server.strokes, unsettled: [] });
     expect(server.strokes.map(({ id }) => id).sort()).toEqual(drawnSinceClear.sort());

@@ -160,7 +160,10 @@ export class Whiteboard {
 
   private publish(stored = this.snapshot.stored): void {
     const foreign = [...this.foreign.values()].map(({ stroke }) => stroke);
-    this.snapshot = { stored, unsettled: [...foreign, ...this.buffer.values(), ...(this.draft ? [this.draft.stroke] : [])] };
+    this.snapshot = {
+      stored,
+      unsettled: [...foreign, ...this.buffer.values(), ...(this.draft ? [this.draft.stroke] : [])],
+    };
     for (const listener of this.listeners) listener();
   }
 }

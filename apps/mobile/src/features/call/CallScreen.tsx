@@ -70,7 +70,11 @@ function Stay({ call, onReturn }: { call: MeetingCall; onReturn: () => void }): 
   if (!ended) return <Room call={call} />;
   return (
     <Screen title="Meeting">
-      <EmptyState icon="phone-off" message={endings[ended]} action={{ label: "Close", onPress: () => navigation.goBack() }}>
+      <EmptyState
+        icon="phone-off"
+        message={endings[ended]}
+        action={{ label: "Close", onPress: () => navigation.goBack() }}
+      >
         {mayReturn.has(ended) ? <Button small kind="link" label="Join again here" onPress={onReturn} /> : null}
       </EmptyState>
     </Screen>

@@ -24,7 +24,12 @@ interface Props {
   large?: boolean;
 }
 
-export function SensorButton({ local, sensor, large = true, disabled }: Props & { sensor: Sensor; disabled?: boolean }): ReactElement {
+export function SensorButton({
+  local,
+  sensor,
+  large = true,
+  disabled,
+}: Props & { sensor: Sensor; disabled?: boolean }): ReactElement {
   const on = useStore(local.state, (state) => state[sensor].on);
   return (
     <IconButton
@@ -39,9 +44,19 @@ export function SensorButton({ local, sensor, large = true, disabled }: Props & 
 
 export function FlipButton({ local, large }: Props): ReactElement | null {
   const wide = useWide();
-  const possible = useStore(local.state, ({ camera, sensors }) => camera.on && sensors.filter(({ kind }) => kind === "camera").length > 1);
+  const possible = useStore(
+    local.state,
+    ({ camera, sensors }) => camera.on && sensors.filter(({ kind }) => kind === "camera").length > 1,
+  );
   if (!possible || wide) return null;
-  return <IconButton {...(large ? CONTROL : IN_HEADER)} icon="switch-camera" label="Flip camera" onPress={() => local.flip()} />;
+  return (
+    <IconButton
+      {...(large ? CONTROL : IN_HEADER)}
+      icon="switch-camera"
+      label="Flip camera"
+      onPress={() => local.flip()}
+    />
+  );
 }
 
 const sections = [
@@ -58,7 +73,12 @@ export function DevicesButton({ local, large }: Props): ReactElement | null {
   const inUse = { ...chosen, camera: camera.stream ? cameraOf(camera.stream).id : chosen.camera };
   return (
     <>
-      <IconButton {...(large ? CONTROL : IN_HEADER)} icon="volume-2" label="Sound and camera" onPress={() => setOpen(true)} />
+      <IconButton
+        {...(large ? CONTROL : IN_HEADER)}
+        icon="volume-2"
+        label="Sound and camera"
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title="Sound and camera" onClose={() => setOpen(false)}>
         {sections.map(({ kind, title }) => {
           const choices = devices.filter((device) => device.kind === kind);
@@ -89,7 +109,15 @@ export function ShareButton({ call, sharerId }: { call: MeetingCall; sharerId: s
   const phase = useStore(call.share.state, (state) => state.phase);
   if (!canCaptureScreen) return null;
   if (phase !== "idle") {
-    return <IconButton {...CONTROL} fill="accent" icon="screen-share-off" label="Stop sharing" onPress={() => call.share.stop()} />;
+    return (
+      <IconButton
+        {...CONTROL}
+        fill="accent"
+        icon="screen-share-off"
+        label="Stop sharing"
+        onPress={() => call.share.stop()}
+      />
+    );
   }
   // The server has the last word. Refusing here spares the person a prompt that would lead nowhere.
   const start = async (): Promise<void> =>

@@ -94,6 +94,13 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 6px 20px ${colors.scrim}`,
     userSelect: "none",
   },
-  opener: { flexShrink: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: 10, paddingLeft: space.md },
+  opener: {
+    flexShrink: 1,
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingLeft: space.md,
+  },
   texts: { flexShrink: 1 },
 }));

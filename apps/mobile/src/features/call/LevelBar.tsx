@@ -16,7 +16,8 @@ export function LevelBar({ microphone }: { microphone: Stream | null }): ReactEl
     if (!microphone) return undefined;
     const meter = meterLevel(microphone);
     // The root spreads ordinary speech over the bar, and the slow fall makes a short sound visible.
-    const show = (amplitude: number): void => setLevel((last) => Math.max(last - 2, Math.round(Math.sqrt(amplitude) * SEGMENTS)));
+    const show = (amplitude: number): void =>
+      setLevel((last) => Math.max(last - 2, Math.round(Math.sqrt(amplitude) * SEGMENTS)));
     const timer = setInterval(() => void meter.read().then(show, () => undefined), READ_EVERY_MS);
     return () => {
       clearInterval(timer);
@@ -25,7 +26,15 @@ export function LevelBar({ microphone }: { microphone: Stream | null }): ReactEl
   }, [microphone]);
   const lit = microphone ? level : 0;
   return (
-    <Row gap="xs" role="meter" aria-label="Microphone level" aria-valuemin={0} aria-valuemax={SEGMENTS} aria-valuenow={lit} style={styles.bar}>
+    <Row
+      gap="xs"
+      role="meter"
+      aria-label="Microphone level"
+      aria-valuemin={0}
+      aria-valuemax={SEGMENTS}
+      aria-valuenow={lit}
+      style={styles.bar}
+    >
       <Icon name={microphone ? "mic" : "mic-off"} size={16} />
       {range(SEGMENTS).map((index) => (
         <View key={index} style={[styles.segment, index < lit && styles.lit]} />

@@ -38,7 +38,11 @@ function Preparation({ meeting, early }: { meeting: Meeting; early: boolean }): 
   const [local] = useState(() => new LocalMedia());
   const [started] = useState(() => currentCallOf(session).getState().startedId === meeting.id);
   const microphone = useStore(local.state, (state) => state.microphone);
-  const { mutate: join, isPending, error } = useMutation({
+  const {
+    mutate: join,
+    isPending,
+    error,
+  } = useMutation({
     mutationFn: () => enterMeeting({ session, meeting, cardId: card.id, local }),
   });
   useEffect(() => local.hold(), [local]);
@@ -61,9 +65,20 @@ function Preparation({ meeting, early }: { meeting: Meeting; early: boolean }): 
     <>
       {error ? <Banner tone="error" message={messageOf(error)} /> : null}
       <Text variant="secondary" color="muted" center>
-        {early ? `The room opens ${formatDayAndTime(new Date(opensAt(meeting)))}` : online ? attendance : "You can join when you are back online"}
+        {early
+          ? `The room opens ${formatDayAndTime(new Date(opensAt(meeting)))}`
+          : online
+            ? attendance
+            : "You can join when you are back online"}
       </Text>
-      <Button kind="success" icon="video" label="Join now" busy={isPending} disabled={early || !online} onPress={join} />
+      <Button
+        kind="success"
+        icon="video"
+        label="Join now"
+        busy={isPending}
+        disabled={early || !online}
+        onPress={join}
+      />
     </>
   );
   return (

@@ -30,7 +30,9 @@ export function Notices({ call, meeting, hasVideo, onOpenBoard }: Props): ReactE
   const drawerId = useStore(call.state, (state) => state.drawerId);
   return (
     <Stack gap="xs" style={styles.notices}>
-      {status === "reconnecting" || socketLost ? <Banner tone="warning" icon="wifi-off" message="Reconnecting…" /> : null}
+      {status === "reconnecting" || socketLost ? (
+        <Banner tone="warning" icon="wifi-off" message="Reconnecting…" />
+      ) : null}
       {meeting ? <EndWarning call={call} meeting={meeting} /> : null}
       <SensorBanner local={call.local} />
       <VideoSeat call={call} hasVideo={hasVideo} />
@@ -52,9 +54,9 @@ function EndWarning({ call, meeting }: { call: MeetingCall; meeting: Meeting }):
   if (!minutes) return null;
   const more = Math.min(EXTENSION_MIN, meetingLimits.maxDurationMin - meeting.durationMin);
   const extend = (): Promise<void> =>
-    unwrap(api.meetings[":id"].$patch({ param: { id: meeting.id }, json: { durationMin: meeting.durationMin + more } })).catch(
-      (error: unknown) => call.tell(messageOf(error)),
-    );
+    unwrap(
+      api.meetings[":id"].$patch({ param: { id: meeting.id }, json: { durationMin: meeting.durationMin + more } }),
+    ).catch((error: unknown) => call.tell(messageOf(error)));
   const mayExtend = meeting.hostCardId === call.cardId && more > 0;
   return (
     <Banner
@@ -71,15 +73,37 @@ function VideoSeat({ call, hasVideo }: Pick<Props, "call" | "hasVideo">): ReactE
   const cameraOn = useStore(call.local.state, ({ camera }) => camera.on);
   const [taken, setTaken] = useState(false);
   if (hasVideo && !admittedWithVideo && cameraOn && !taken) setTaken(true);
-  if (!hasVideo) return <Banner icon="video-off" message="All video seats are taken, so you have audio only. You still see shared screens and the whiteboard." />;
+  if (!hasVideo)
+    return (
+      <Banner
+        icon="video-off"
+        message="All video seats are taken, so you have audio only. You still see shared screens and the whiteboard."
+      />
+    );
   if (admittedWithVideo || taken) return null;
   const action = { label: "Start video", onPress: () => call.local.turn("camera", true) };
   return <Banner tone="success" icon="video" message="A video seat is free for you." action={action} />;
 }
 
-function Drawing({ companyId, cardId, onOpen }: { companyId: string; cardId: string; onOpen: () => void }): ReactElement {
+function Drawing({
+  companyId,
+  cardId,
+  onOpen,
+}: {
+  companyId: string;
+  cardId: string;
+  onOpen: () => void;
+}): ReactElement {
   const { displayName } = useCard(companyId, cardId);
-  return <Banner icon="presentation" message={`${displayName} drew on the whiteboard.`} action={{ label: "Open", onPress: onOpen }} />;
+  return (
+    <Banner
+      icon="presentation"
+      message={`${displayName} drew on the whiteboard.`}
+      action={{ label: "Open", onPress: onOpen }}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ notices: { width: "100%", maxWidth: size.column, alignSelf: "center", paddingHorizontal: 6, paddingTop: 2 } });
+const styles = StyleSheet.create({
+  notices: { width: "100%", maxWidth: size.column, alignSelf: "center", paddingHorizontal: 6, paddingTop: 2 },
+});

@@ -43,7 +43,12 @@ export function OngoingCall({ call }: { call: MeetingCall }): ReactElement {
   );
   return (
     <ThemeProvider dark>
-      <Sound voices={voices} speakerId={speakerId} microphoneAllowed={microphoneAllowed} onSpeakers={call.local.setSpeakers} />
+      <Sound
+        voices={voices}
+        speakerId={speakerId}
+        microphoneAllowed={microphoneAllowed}
+        onSpeakers={call.local.setSpeakers}
+      />
       <ScreenPicker />
       {inRoom ? null : <FloatingTile call={call} />}
     </ThemeProvider>

@@ -20,7 +20,12 @@ export function PeopleButton({ call, seats, hostId }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable aria-label={`People: ${seats.length}`} pressedColor="headerPressed" style={styles.button} onPress={() => setOpen(true)}>
+      <Touchable
+        aria-label={`People: ${seats.length}`}
+        pressedColor="headerPressed"
+        style={styles.button}
+        onPress={() => setOpen(true)}
+      >
         <Icon name="users" size={22} color="onHeader" />
         <Text variant="secondary" bold color="onHeader">
           {seats.length}
@@ -66,7 +71,15 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
   const manages = hostId === call.cardId && !own;
   const state = seat.held ? "Connecting…" : !seat.video && "Audio only";
   const microphone = peer?.microphoneOn ? (
-    manages && <Button small kind="link" label="Mute" accessibilityLabel={`Mute ${displayName}`} onPress={() => unwrap(seatApi.mute.$post(request)).catch(report)} />
+    manages && (
+      <Button
+        small
+        kind="link"
+        label="Mute"
+        accessibilityLabel={`Mute ${displayName}`}
+        onPress={() => unwrap(seatApi.mute.$post(request)).catch(report)}
+      />
+    )
   ) : (
     <Icon name="mic-off" label="Muted" color="errorText" />
   );
@@ -80,7 +93,9 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
         <Row>
           {peer?.poorConnection ? <Icon name="wifi-low" label="Poor connection" color="warning" /> : null}
           {microphone}
-          {manages ? <IconButton icon="user-x" label={`Remove ${displayName}`} onPress={() => setRemoving(true)} /> : null}
+          {manages ? (
+            <IconButton icon="user-x" label={`Remove ${displayName}`} onPress={() => setRemoving(true)} />
+          ) : null}
         </Row>
       }
     />
@@ -88,5 +103,12 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
 }
 
 const styles = StyleSheet.create({
-  button: { height: size.touch, flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: 10, borderRadius: radius.button },
+  button: {
+    height: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radius.button,
+  },
 });

@@ -1,3 +1,4 @@
+import type { Focus } from "@partners/client/call/layout";
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
@@ -9,7 +10,6 @@ import { HeaderBar, IconButton, Row, Text } from "../../ui";
 import { CONTROL, DevicesButton, FlipButton, SensorButton, ShareButton } from "./Controls";
 import { currentCallOf } from "./current";
 import { useRoster } from "./hooks";
-import type { Focus } from "@partners/client/call/layout";
 import type { MeetingCall } from "./meeting-call";
 import { Notices } from "./Notices";
 import { PeopleButton } from "./People";
@@ -34,7 +34,10 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
   const navigation = useAppNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const { meeting, room } = useRoster(call);
-  const [focus, setFocus] = useFocus(room.seats.map((seat) => seat.cardId), room.sharerCardId);
+  const [focus, setFocus] = useFocus(
+    room.seats.map((seat) => seat.cardId),
+    room.sharerCardId,
+  );
   useFocusEffect(
     useCallback(() => {
       currentCallOf(session).setState({ inRoom: true });

@@ -1,13 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
+import { type Focus, type Frame, type Layout, layOut, type Size } from "@partners/client/call/layout";
 import type { VisibleTile } from "@partners/contracts/media";
 import type { Seat } from "@partners/contracts/meeting-room";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState, useSyncExternalStore } from "react";
 import { AppState, PixelRatio, StyleSheet, View } from "react-native";
 import { space } from "../../theme";
 import { IconButton, Row, Text } from "../../ui";
 import { LiveBoard } from "../whiteboard/LiveBoard";
 import { useMedia } from "./hooks";
-import { type Focus, type Frame, type Layout, layOut, type Size } from "@partners/client/call/layout";
 import type { MeetingCall } from "./meeting-call";
 import { ScreenTile, SeatTile } from "./Tile";
 
@@ -36,7 +36,10 @@ function viewOf(layout: Layout): VisibleTile[] {
     width: PixelRatio.getPixelSizeForLayoutSize(Math.max(1, width)),
     height: PixelRatio.getPixelSizeForLayoutSize(Math.max(1, height)),
   });
-  const screen = layout.kind === "stage" && layout.focus.kind === "screen" ? [tile(layout.focus.cardId, "screen", layout.frame)] : [];
+  const screen =
+    layout.kind === "stage" && layout.focus.kind === "screen"
+      ? [tile(layout.focus.cardId, "screen", layout.frame)]
+      : [];
   return [...screen, ...cameras(layout).map(({ cardId, frame }) => tile(cardId, "camera", frame))];
 }
 
@@ -59,10 +62,21 @@ export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactEle
   useView(call, layout);
   return (
     <>
-      <View style={styles.area} onLayout={({ nativeEvent: { layout: { width, height } } }) => width > 0 && setArea({ width, height })}>
+      <View
+        style={styles.area}
+        onLayout={({
+          nativeEvent: {
+            layout: { width, height },
+          },
+        }) => width > 0 && setArea({ width, height })}
+      >
         {layout?.kind === "stage" && layout.focus.kind !== "pinned" ? (
           <View style={[styles.placed, layout.frame]}>
-            {layout.focus.kind === "screen" ? <ScreenTile call={call} cardId={layout.focus.cardId} /> : <LiveBoard call={call} mayClear={hosting} />}
+            {layout.focus.kind === "screen" ? (
+              <ScreenTile call={call} cardId={layout.focus.cardId} />
+            ) : (
+              <LiveBoard call={call} mayClear={hosting} />
+            )}
           </View>
         ) : null}
         {layout &&
@@ -77,7 +91,9 @@ export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactEle
                   small={frame.height < 140}
                   speaking={cardId === speakerId && cardIds.length > 2}
                   pinned={pinned}
-                  onTogglePin={cardIds.length > 1 ? () => onFocus(pinned ? null : { kind: "pinned", cardId }) : undefined}
+                  onTogglePin={
+                    cardIds.length > 1 ? () => onFocus(pinned ? null : { kind: "pinned", cardId }) : undefined
+                  }
                 />
               </View>
             );
@@ -85,9 +101,19 @@ export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactEle
       </View>
       {layout && layout.pageCount > 1 ? (
         <Row style={styles.pager}>
-          <IconButton icon="chevron-left" label="Previous people" disabled={layout.page === 0} onPress={() => setPage(layout.page - 1)} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous people"
+            disabled={layout.page === 0}
+            onPress={() => setPage(layout.page - 1)}
+          />
           <Text variant="meta" color="secondary">{`${layout.page + 1} of ${layout.pageCount}`}</Text>
-          <IconButton icon="chevron-right" label="More people" disabled={layout.page === layout.pageCount - 1} onPress={() => setPage(layout.page + 1)} />
+          <IconButton
+            icon="chevron-right"
+            label="More people"
+            disabled={layout.page === layout.pageCount - 1}
+            onPress={() => setPage(layout.page + 1)}
+          />
         </Row>
       ) : null}
     </>

@@ -27,7 +27,19 @@ interface Props extends Look {
   away?: boolean;
 }
 
-function Tile({ companyId, cardId, video, own, muted, poorConnection, away, small, speaking, pinned, onTogglePin }: Props): ReactElement {
+function Tile({
+  companyId,
+  cardId,
+  video,
+  own,
+  muted,
+  poorConnection,
+  away,
+  small,
+  speaking,
+  pinned,
+  onTogglePin,
+}: Props): ReactElement {
   const styles = useStyles();
   const { displayName, title, photoUrl } = useCard(companyId, cardId);
   const name = own ? `${displayName} (you)` : displayName;
@@ -38,7 +50,9 @@ function Tile({ companyId, cardId, video, own, muted, poorConnection, away, smal
         <Avatar name={displayName} url={photoUrl} size={small ? 44 : 80} />
       </View>
       {video}
-      {speaking && !muted ? <View role="img" aria-label="Speaking" style={[styles.ring, small && styles.smallCorners]} /> : null}
+      {speaking && !muted ? (
+        <View role="img" aria-label="Speaking" style={[styles.ring, small && styles.smallCorners]} />
+      ) : null}
       <Row gap="xs" style={[styles.pill, small && styles.smallPill]}>
         {pinned ? <Icon name="pin" size={14} color="onFill" /> : null}
         {muted ? <Icon name="mic-off" label="Muted" size={14} color="errorText" /> : null}
@@ -96,7 +110,11 @@ export function ScreenTile({ call, cardId }: { call: MeetingCall; cardId: string
   if (cardId === call.cardId) {
     return (
       <View style={styles.tile}>
-        <EmptyState icon="screen-share" title="You are sharing your screen" message="Your other companies are hidden in this app until you stop.">
+        <EmptyState
+          icon="screen-share"
+          title="You are sharing your screen"
+          message="Your other companies are hidden in this app until you stop."
+        >
           <Button small kind="danger" label="Stop" onPress={() => call.share.stop()} />
         </EmptyState>
       </View>
@@ -116,7 +134,14 @@ export function ScreenTile({ call, cardId }: { call: MeetingCall; cardId: string
 }
 
 const useStyles = themedStyles((colors) => ({
-  tile: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden", borderRadius: radius.video, backgroundColor: colors.field },
+  tile: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.video,
+    backgroundColor: colors.field,
+  },
   smallCorners: { borderRadius: radius.card },
   screen: { borderRadius: radius.field, backgroundColor: colors.header },
   aboveName: { marginBottom: space.xl },

@@ -93,13 +93,19 @@ export class MeetingCall {
     this.followServer();
     this.followNetwork();
     this.seat(admission);
-    this.undo.push(local.state.subscribe((state, before) => this.sendSensors(state, before)), local.hold());
+    this.undo.push(
+      local.state.subscribe((state, before) => this.sendSensors(state, before)),
+      local.hold(),
+    );
     this.sendSensors(local.state.getState());
   }
 
   leave(): void {
     const { roomToken } = this.state.getState().admission;
-    const request = this.session.api.meetings[":id"].leave.$post({ param: { id: this.meetingId }, json: { roomToken } });
+    const request = this.session.api.meetings[":id"].leave.$post({
+      param: { id: this.meetingId },
+      json: { roomToken },
+    });
     // Without a network the seat frees itself when its hold runs out.
     unwrap(request).catch(() => undefined);
     this.end("left");

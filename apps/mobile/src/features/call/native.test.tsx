@@ -26,7 +26,11 @@ jest.mock("../../platform/call/call-support", () => {
 let streams = [];
 
 function newStream({ video }) {
-  const track = { stop: jest.fn(), addEventListener: jest.fn(), getSettings: () => ({ facingMode: video?.facingMode }) };
+  const track = {
+    stop: jest.fn(),
+    addEventListener: jest.fn(),
+    getSettings: () => ({ facingMode: video?.facingMode }),
+  };
   streams.push({ getTracks: () => [track], release: jest.fn() });
   return Promise.resolve(streams.at(-1));
 }
@@ -116,7 +120,9 @@ test("on Android a call runs a foreground service, and offers the system's audio
   await waitFor(() => expect(InCallManager.start).toHaveBeenCalled());
   await waitFor(() => expect(callSupport().startService).toHaveBeenCalledWith(true));
 
-  act(() => DeviceEventEmitter.emit("onAudioDeviceChanged", { availableAudioDeviceList: '["SPEAKER_PHONE","BLUETOOTH"]' }));
+  act(() =>
+    DeviceEventEmitter.emit("onAudioDeviceChanged", { availableAudioDeviceList: '["SPEAKER_PHONE","BLUETOOTH"]' }),
+  );
   expect(onSpeakers.mock.lastCall[0].map(({ label }) => label)).toEqual(["Speaker", "Bluetooth"]);
   screen.rerender(<Sound {...props} speakerId="BLUETOOTH" />);
   expect(InCallManager.chooseAudioRoute).toHaveBeenCalledWith("BLUETOOTH");

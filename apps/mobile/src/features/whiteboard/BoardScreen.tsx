@@ -18,10 +18,18 @@ export function BoardScreen({ companyId, meetingId }: { companyId: string; meeti
   const { title, strokes = [] } = query.data ?? {};
   const save = (): Promise<void> =>
     deviceFiles
-      .offer({ fileName: `${title} whiteboard.svg`, mimeType: "image/svg+xml" }, folderOf(session, companyId, "downloads", meetingId), svgOf(strokes))
+      .offer(
+        { fileName: `${title} whiteboard.svg`, mimeType: "image/svg+xml" },
+        folderOf(session, companyId, "downloads", meetingId),
+        svgOf(strokes),
+      )
       .catch(() => toast("The picture could not be saved."));
   return (
-    <Screen title="Whiteboard" subtitle={title} footer={strokes.length > 0 && <Button icon="download" label="Export as a picture" onPress={save} />}>
+    <Screen
+      title="Whiteboard"
+      subtitle={title}
+      footer={strokes.length > 0 && <Button icon="download" label="Export as a picture" onPress={save} />}
+    >
       <QueryView query={query} missing="This meeting does not exist, or you are not invited.">
         {() =>
           strokes.length === 0 ? (

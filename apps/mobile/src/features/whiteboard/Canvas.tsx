@@ -15,11 +15,15 @@ interface Strokes {
 }
 
 const Paths = ({ strokes }: Strokes): ReactElement[] =>
-  strokes.map((stroke) => <Path key={stroke.id} d={pathOf(stroke)} stroke={inkOf(stroke)} strokeWidth={stroke.width} />);
+  strokes.map((stroke) => (
+    <Path key={stroke.id} d={pathOf(stroke)} stroke={inkOf(stroke)} strokeWidth={stroke.width} />
+  ));
 
 const Batch = memo(
   Paths,
-  (before, after) => before.strokes.length === after.strokes.length && before.strokes.every((stroke, index) => stroke === after.strokes[index]),
+  (before, after) =>
+    before.strokes.length === after.strokes.length &&
+    before.strokes.every((stroke, index) => stroke === after.strokes[index]),
 );
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
@@ -60,8 +64,17 @@ interface Props extends BoardSnapshot {
 export function Canvas({ stored, unsettled, overlay }: Props): ReactElement {
   const [scale, setScale] = useState(0);
   return (
-    <View style={styles.space} onLayout={({ nativeEvent: { layout } }) => setScale(Math.min(layout.width / board.width, layout.height / board.height))}>
-      <View role="img" aria-label="Whiteboard" style={[styles.paper, { width: board.width * scale, height: board.height * scale }]}>
+    <View
+      style={styles.space}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setScale(Math.min(layout.width / board.width, layout.height / board.height))
+      }
+    >
+      <View
+        role="img"
+        aria-label="Whiteboard"
+        style={[styles.paper, { width: board.width * scale, height: board.height * scale }]}
+      >
         <StoredLayer strokes={stored} />
         <Layer>
           <Paths strokes={unsettled} />

@@ -23,12 +23,24 @@ export function LiveBoard({ call: { companyId, meetingId, board }, mayClear }: P
   const [pen, setPen] = useState(firstPen);
   useEffect(() => data && board.merge(data.epoch, data.strokes), [board, data]);
   const clear = async (): Promise<void> => {
-    const question = { title: "Clear the whiteboard?", message: "All that is drawn goes, for everyone.", confirmLabel: "Clear", danger: true };
-    if ((await confirm(question)) && !socket.send({ type: "whiteboard.clear", meetingId })) toast("The whiteboard can be cleared once you are back online.");
+    const question = {
+      title: "Clear the whiteboard?",
+      message: "All that is drawn goes, for everyone.",
+      confirmLabel: "Clear",
+      danger: true,
+    };
+    if ((await confirm(question)) && !socket.send({ type: "whiteboard.clear", meetingId }))
+      toast("The whiteboard can be cleared once you are back online.");
   };
   return (
     <GestureHandlerRootView style={styles.fill}>
-      {error && !data ? <Banner tone="error" message={`Earlier strokes are missing. ${messageOf(error)}`} action={{ label: "Try again", onPress: refetch }} /> : null}
+      {error && !data ? (
+        <Banner
+          tone="error"
+          message={`Earlier strokes are missing. ${messageOf(error)}`}
+          action={{ label: "Try again", onPress: refetch }}
+        />
+      ) : null}
       <Surface board={board} pen={pen.eraser ? { ...pen, width: pen.width * ERASER_FACTOR } : pen} />
       <Toolbar pen={pen} onChange={setPen} onClear={mayClear ? clear : undefined} />
     </GestureHandlerRootView>

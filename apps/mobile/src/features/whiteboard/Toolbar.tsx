@@ -15,10 +15,26 @@ interface Props {
   onClear?: () => unknown;
 }
 
-function Choice({ label, chosen, onPress, children }: { label: string; chosen: boolean; onPress: () => void; children: ReactNode }): ReactElement {
+function Choice({
+  label,
+  chosen,
+  onPress,
+  children,
+}: {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-label={label} aria-checked={chosen} onPress={onPress} style={[styles.choice, chosen && styles.chosen]}>
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.choice, chosen && styles.chosen]}
+    >
       {children}
     </Touchable>
   );
@@ -30,7 +46,12 @@ export function Toolbar({ pen, onChange, onClear }: Props): ReactElement {
     <View style={styles.bar}>
       <View role="radiogroup" aria-label="Pen" style={styles.group}>
         {Object.entries(inks).map(([name, color]) => (
-          <Choice key={name} label={`${name} pen`} chosen={!pen.eraser && pen.color === color} onPress={() => onChange({ ...pen, color, eraser: false })}>
+          <Choice
+            key={name}
+            label={`${name} pen`}
+            chosen={!pen.eraser && pen.color === color}
+            onPress={() => onChange({ ...pen, color, eraser: false })}
+          >
             <View style={[styles.swatch, { backgroundColor: color }]} />
           </Choice>
         ))}
@@ -56,7 +77,13 @@ const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 6, paddingTop: 6 },
   group: { flexDirection: "row", padding: space.xs / 2, borderRadius: radius.card, backgroundColor: colors.field },
   choices: { flexDirection: "row" },
-  choice: { width: size.touch, height: size.touch, alignItems: "center", justifyContent: "center", borderRadius: radius.button },
+  choice: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.button,
+  },
   chosen: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.accentText },
   swatch: { width: 24, height: 24, borderRadius: 12, borderWidth: 2, borderColor: colors.onFill },
   line: { width: 24, borderRadius: 6, backgroundColor: colors.text },

@@ -24,7 +24,9 @@ export function svgOf(strokes: readonly StrokeInput[]): string {
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${VIEW_BOX}" fill="none" stroke-linecap="round" stroke-linejoin="round">`,
     `<rect ${size} fill="${PAPER}"/>`,
-    ...strokes.map((stroke) => `<path d="${pathOf(stroke)}" stroke="${inkOf(stroke)}" stroke-width="${stroke.width}"/>`),
+    ...strokes.map(
+      (stroke) => `<path d="${pathOf(stroke)}" stroke="${inkOf(stroke)}" stroke-width="${stroke.width}"/>`,
+    ),
     "</svg>\n",
   ].join("\n");
 }

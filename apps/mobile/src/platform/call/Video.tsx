@@ -6,12 +6,5 @@ import type { Stream } from "./webrtc";
 
 /** Fills its parent. */
 export function Video({ stream, fit, mirror }: VideoProps<Stream>): ReactElement {
-  return (
-    <RTCView
-      streamURL={stream.toURL()}
-      objectFit={fit}
-      mirror={mirror}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <RTCView streamURL={stream.toURL()} objectFit={fit} mirror={mirror} style={StyleSheet.absoluteFill} />;
 }

@@ -26,8 +26,10 @@ export interface SoundProps {
 /** A call's sound, while mounted. Phones play the voices by themselves: this routes them, also in the background. */
 export function Sound({ speakerId, microphoneAllowed, onSpeakers }: SoundProps): null {
   useEffect(() => {
-    const routes = DeviceEventEmitter.addListener("onAudioDeviceChanged", (status: { availableAudioDeviceList: string }) =>
-      onSpeakers(RouteList.parse(JSON.parse(status.availableAudioDeviceList)).map((id) => speaker(id))),
+    const routes = DeviceEventEmitter.addListener(
+      "onAudioDeviceChanged",
+      (status: { availableAudioDeviceList: string }) =>
+        onSpeakers(RouteList.parse(JSON.parse(status.availableAudioDeviceList)).map((id) => speaker(id))),
     );
     if (Platform.OS === "ios") onSpeakers([speaker("SPEAKER_PHONE"), speaker("EARPIECE", "Phone or headphones")]);
     let mounted = true;
