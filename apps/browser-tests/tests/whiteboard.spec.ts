@@ -112,7 +112,7 @@ test("after 200 strokes, a clear and 5 more, a newcomer sees those 5, and can ex
   socket.send({ type: "whiteboard.clear", meetingId: meeting.id });
   await socket.next("whiteboard.cleared");
   await scribble(socket, meeting.id, 5);
-  socket.close();
+  await socket.close();
 
   const page = await enter(people[1], meeting);
   await openBoard(page);

@@ -37,7 +37,7 @@ test("the first page holds you and whoever speaks", () => {
   expect(shown).toEqual(expect.arrayContaining(["card-0", "card-17"]));
 });
 
-test("everyone appears on exactly one page, inside the area and over nothing else", () => {
+test("everyone appears on exactly one page, inside the area and over nothing else", async () => {
   const focus = fc.constantFrom(
     null,
     { kind: "board" },
@@ -79,5 +79,5 @@ test("everyone appears on exactly one page, inside the area and over nothing els
       }
     },
   );
-  fc.assert(property, { seed: 5 });
+  await fc.assert(property, { seed: 5 });
 });

@@ -1,6 +1,5 @@
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from "react-native";
-import InCallManager from "react-native-incall-manager";
 import { mediaDevices, permissions } from "react-native-webrtc";
 import { callSupport } from "../../platform/call/call-support";
 import { Sound } from "../../platform/call/sound";
@@ -23,6 +22,7 @@ jest.mock("../../platform/call/call-support", () => {
   return { callSupport: () => module };
 });
 
+const InCallManager = jest.requireMock("react-native-incall-manager");
 let streams = [];
 
 function newStream({ video }) {

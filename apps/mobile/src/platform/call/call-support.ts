@@ -3,10 +3,10 @@ import { requireNativeModule } from "expo";
 /** The app's own native module, in modules/call-support. */
 interface CallSupport {
   /** Android. */
-  startService(microphone: boolean): void;
-  stopService(): void;
+  startService: (microphone: boolean) => void;
+  stopService: () => void;
   /** iOS. */
-  isScreenCaptured(): Promise<boolean>;
+  isScreenCaptured: () => Promise<boolean>;
 }
 
 export const callSupport = (): CallSupport => requireNativeModule("CallSupport");
