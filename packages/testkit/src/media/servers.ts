@@ -61,7 +61,7 @@ export function startJanus(portRange: [number, number] = [20_000, 29_999]): Prom
         `${kind}: { disable = "${names.replaceAll(/\w+/g, "libjanus_$&.so")}" }`;
       const files = {
         "janus.jcfg": `general: { api_secret = "${secret}" }
-        media: { rtp_port_range = "${portRange.join("-")}"; slowlink_threshold = 4 }
+        media: { rtp_port_range = "${portRange.join("-")}"; slowlink_threshold = 2 }
         nat: { ice_lite = true; ice_tcp = true; ignore_mdns = true; ice_enforce_list = "near" }
         ${others("plugins", "audiobridge,duktape,echotest,lua,nosip,recordplay,sip,streaming,textroom,videocall,voicemail")}
         ${others("transports", "http,mqtt,nanomsg,pfunix,rabbitmq")}`,
