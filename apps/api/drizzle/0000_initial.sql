@@ -52,6 +52,17 @@ CREATE TABLE "attachments" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" text PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor" text NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
@@ -113,8 +124,11 @@ CREATE TABLE "companies" (
 CREATE TABLE "company_keys" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
+	"name" text NOT NULL,
 	"hash" text NOT NULL,
+	"ends_with" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
 	CONSTRAINT "company_keys_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
@@ -128,11 +142,37 @@ CREATE TABLE "invitations" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" text NOT NULL,
 	"code" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
 	"team_ids" text[] NOT NULL,
-	"staff" boolean DEFAULT false NOT NULL,
+	"inviter_name" text NOT NULL,
+	"note" text,
+	"email" text,
+	"name" text,
+	"card_id" text,
+	"party_kind" text,
+	"staff" boolean NOT NULL,
+	"recipient_only" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"access_ends_at" timestamp (3) with time zone,
+	"answered_at" timestamp (3) with time zone,
 	"accepted_by" text,
-	"admitted" boolean DEFAULT false NOT NULL,
+	"member_card_id" text,
+	"renewal_asked_at" timestamp (3) with time zone,
+	"send_mail" boolean NOT NULL,
+	"mail_status" text NOT NULL,
+	"mail_error" text,
+	"remind_at" timestamp (3) with time zone,
+	"idempotency_key" text,
+	"request_digest" text,
 	CONSTRAINT "invitations_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"user_id" text NOT NULL,
+	"code" text NOT NULL,
+	"hidden_expiry" timestamp (3) with time zone,
+	CONSTRAINT "redemptions_user_id_code_pk" PRIMARY KEY("user_id","code")
 );
 --> statement-breakpoint
 CREATE TABLE "attendees" (
@@ -222,6 +262,17 @@ CREATE TABLE "teams" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "webhooks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"company_id" text NOT NULL,
+	"url" text NOT NULL,
+	"events" text[] NOT NULL,
+	"secret" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone,
+	"last_error" text
+);
+--> statement-breakpoint
 CREATE TABLE "strokes" (
 	"meeting_id" text NOT NULL,
 	"id" uuid NOT NULL,
@@ -239,6 +290,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "verified_emails" ADD CONSTRAINT "verified_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +300,8 @@ ALTER TABLE "channels" ADD CONSTRAINT "channels_team_id_teams_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_keys" ADD CONSTRAINT "company_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_accepted_by_users_id_fk" FOREIGN KEY ("accepted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendees" ADD CONSTRAINT "attendees_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendees" ADD CONSTRAINT "attendees_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meetings" ADD CONSTRAINT "meetings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -259,6 +313,7 @@ ALTER TABLE "topics" ADD CONSTRAINT "topics_team_id_teams_id_fk" FOREIGN KEY ("t
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strokes" ADD CONSTRAINT "strokes_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "account_links_user_id_index" ON "account_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
@@ -268,6 +323,8 @@ CREATE INDEX "verified_emails_email_index" ON "verified_emails" USING btree ("em
 CREATE INDEX "attachments_carrier_id_index" ON "attachments" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "attachments_team_id_index" ON "attachments" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "attachments_unused" ON "attachments" USING btree ("created_at") WHERE "attachments"."carrier_id" is null;--> statement-breakpoint
+CREATE INDEX "audit_entries_company_id_position_index" ON "audit_entries" USING btree ("company_id","position");--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id",lower("display_name"),"id");--> statement-breakpoint
 CREATE INDEX "cards_access_ends_at_index" ON "cards" USING btree ("access_ends_at") WHERE "cards"."access_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "channel_members_card_id_channel_id_index" ON "channel_members" USING btree ("card_id","channel_id");--> statement-breakpoint
@@ -276,6 +333,14 @@ CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_card_id","c
 CREATE INDEX "messages_deleted" ON "messages" USING btree ("channel_id","seq") WHERE "messages"."deleted";--> statement-breakpoint
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "invitations_company_id_created_at_id_index" ON "invitations" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invitations_card_id_index" ON "invitations" USING btree ("card_id") WHERE "invitations"."card_id" is not null;--> statement-breakpoint
+CREATE INDEX "invitations_accepted_by_index" ON "invitations" USING btree ("accepted_by") WHERE "invitations"."accepted_by" is not null;--> statement-breakpoint
+CREATE INDEX "invitations_member_card_id_index" ON "invitations" USING btree ("member_card_id") WHERE "invitations"."member_card_id" is not null;--> statement-breakpoint
+CREATE INDEX "invitations_remind_at_index" ON "invitations" USING btree ("remind_at") WHERE "invitations"."remind_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_company_id_idempotency_key_index" ON "invitations" USING btree ("company_id","idempotency_key") WHERE "invitations"."idempotency_key" is not null;--> statement-breakpoint
+CREATE INDEX "redemptions_code_index" ON "redemptions" USING btree ("code");--> statement-breakpoint
 CREATE INDEX "attendees_card_id_meeting_id_index" ON "attendees" USING btree ("card_id","meeting_id");--> statement-breakpoint
 CREATE INDEX "meetings_team_id_index" ON "meetings" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "meetings_series_id_index" ON "meetings" USING btree ("series_id");--> statement-breakpoint
@@ -286,4 +351,5 @@ CREATE INDEX "topic_reads_topic_id_index" ON "topic_reads" USING btree ("topic_i
 CREATE INDEX "topics_team_id_last_activity_at_id_index" ON "topics" USING btree ("team_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "team_members_card_id_team_id_index" ON "team_members" USING btree ("card_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_by_name" ON "teams" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "webhooks_company_id_index" ON "webhooks" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "strokes_meeting_id_epoch_seq_index" ON "strokes" USING btree ("meeting_id","epoch","seq");

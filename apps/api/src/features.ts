@@ -2,6 +2,7 @@ import { accountsFeature } from "./accounts/feature";
 import { attachmentsFeature } from "./attachments/feature";
 import { chatsFeature } from "./chats/feature";
 import type { Feature } from "./feature";
+import { hostsFeature } from "./hosts/feature";
 import { rateCountsSweep } from "./http/shared-rate-limits";
 import { abandonedJobsSweep } from "./jobs/abandoned";
 import { mailFeature } from "./mail/outbox";
@@ -17,5 +18,6 @@ export const features: readonly Feature[] = [
   chatsFeature,
   meetingsFeature,
   whiteboardFeature,
+  hostsFeature,
   // One feature a line.
 ];

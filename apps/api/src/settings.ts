@@ -55,6 +55,10 @@ const Environment = z.object({
   MAIL_FROM: z.string().optional(),
   MEETING_SEATS: whole(1, meetingLimits.seats).default(meetingLimits.seats),
   MEETING_VIDEO_SEATS: whole(1, meetingLimits.videoSeats).default(meetingLimits.videoSeats),
+  WEBHOOK_PRIVATE_ADDRESSES: choice("refuse", "allow").default("refuse"),
+  IOS_APP_ID: z.string().optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: list(z.string()).optional(),
   MEDIA_HOST: z.string().optional(),
   MEDIA_PUBLIC_ADDRESS: z.union([z.ipv4(), z.ipv6()], "must be an IP address").optional(),
   MEDIA_PORTS: z
@@ -80,6 +84,7 @@ const setTogether: Array<Array<keyof Settings>> = [
   ["TLS_CERT_FILE", "TLS_KEY_FILE"],
   ["S3_URL", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
   ["TURN_URLS", "TURN_SECRET"],
+  ["ANDROID_PACKAGE", "ANDROID_CERT_SHA256"],
 ];
 
 /** An empty value counts as unset. A complaint names the setting and never its value, which may be a secret. */

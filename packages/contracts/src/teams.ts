@@ -16,3 +16,6 @@ export const teamServerEvents = [
     .object({ type: z.literal("access.changed"), companyId: Id, lostTeamIds: z.array(Id) })
     .describe("You joined the company, or were added to or removed from teams in it"),
 ] as const;
+
+/** Two names with the same key name the same team. */
+export const teamNameKey = (name: string): string => name.normalize().trim().replaceAll(/\s+/g, " ").toLowerCase();

@@ -1,10 +1,10 @@
-import { eq } from "drizzle-orm";
 import { createMiddleware } from "hono/factory";
+import type { Actor } from "../audit/record";
 import { bearerToken } from "../http/bearer";
 import { Refusal } from "../http/refusal";
 import type { Routing } from "../http/router";
-import { digest, sameSecret } from "../secrets";
-import { companyKeys } from "./schema";
+import { sameSecret } from "../secrets";
+import { identifyHost } from "./keys";
 
 const requireOperator = createMiddleware<Routing>(async (c, next) => {
   if (!sameSecret(bearerToken(c) ?? "", c.env.keys.operator)) {
@@ -13,13 +13,10 @@ const requireOperator = createMiddleware<Routing>(async (c, next) => {
   await next();
 });
 
-const requireHost = createMiddleware<Routing & { Variables: { companyId: string } }>(async (c, next) => {
-  const [key] = await c.env.db
-    .select()
-    .from(companyKeys)
-    .where(eq(companyKeys.hash, digest(bearerToken(c) ?? "")));
-  if (!key) throw new Refusal(401, "unauthorized", "This needs a company key");
-  c.set("companyId", key.companyId);
+const requireHost = createMiddleware<Routing & { Variables: { host: Actor } }>(async (c, next) => {
+  const host = await identifyHost(c.env, bearerToken(c) ?? "", c.env.addressOf(c.req.raw));
+  if (!host) throw new Refusal(401, "unauthorized", "This needs a company key");
+  c.set("host", host);
   await next();
 });
 

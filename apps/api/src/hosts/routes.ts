@@ -1,68 +1,110 @@
 import { createRoute } from "@hono/zod-openapi";
+import { pageOf } from "@partners/contracts/common";
 import { CompanyInput, CompanyProfile } from "@partners/contracts/companies";
-import { Team, TeamInput } from "@partners/contracts/teams";
-import * as z from "zod";
-import { companies } from "../companies/schema";
-import { companyProfileView } from "../companies/views";
-import { only } from "../db/columns";
-import { transact } from "../db/work";
-import { conflict, found } from "../http/refusal";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
-import { endMemberships } from "../memberships/service";
-import { digest, newSecret } from "../secrets";
-import { createTeams } from "../teams/service";
-import { asHost, asOperator } from "./guard";
-import { companyKeys } from "./schema";
+import { CompanyKey, KeyInput, NewCompanyKey } from "@partners/contracts/hosts";
+import { limits } from "@partners/contracts/limits";
+import { readBytes } from "../http/body-limits";
+import { answers, answersNothing, bytesBody, IdParam, jsonBody, router } from "../http/router";
+import { getProfile, renameCompany, setLogo } from "./company";
+import { asHost } from "./guard";
+import { createKey, listKeys, revokeKey, rotateKey } from "./keys";
+
+const tags = ["Host: company and keys"];
 
 export const hostRoutes = router()
   .openapi(
     createRoute({
-      method: "post",
-      path: "/operator/companies",
-      ...asOperator,
-      request: { body: jsonBody(CompanyInput) },
-      responses: answers(z.object({ company: CompanyProfile, apiKey: z.string() })),
+      method: "get",
+      path: "/host/company",
+      tags,
+      summary: "Your company",
+      ...asHost,
+      responses: answers(CompanyProfile),
     }),
-    async (c) => {
-      const apiKey = newSecret();
-      const company = await transact(c.env, async ({ db, now }) => {
-        const row = only(
-          await db
-            .insert(companies)
-            .values({ ...c.req.valid("json"), createdAt: now })
-            .returning(),
-        );
-        await db.insert(companyKeys).values({ companyId: row.id, hash: digest(apiKey), createdAt: now });
-        return row;
-      });
-      return c.json({ company: companyProfileView(c.env, company), apiKey }, 200);
-    },
+    async (c) => c.json(await getProfile(c.env, c.var.host.companyId), 200),
   )
   .openapi(
     createRoute({
-      method: "post",
-      path: "/host/teams",
+      method: "patch",
+      path: "/host/company",
+      tags,
+      summary: "Rename your company",
       ...asHost,
-      request: { body: jsonBody(TeamInput) },
-      responses: answers(Team),
+      request: { body: jsonBody(CompanyInput) },
+      responses: answers(CompanyProfile),
     }),
-    async (c) => {
-      const [team] = await transact(c.env, (work) => createTeams(work, c.var.companyId, [c.req.valid("json").name]));
-      if (!team) throw conflict("name_taken", "A team with this name exists");
-      return c.json({ id: team.id, companyId: team.companyId, name: team.name, memberIds: [] }, 200);
-    },
+    async (c) => c.json(await renameCompany(c.env, c.var.host, c.req.valid("json").name), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "put",
+      path: "/host/company/logo",
+      tags,
+      summary: "Set the logo",
+      ...asHost,
+      request: { body: bytesBody("A JPEG, PNG or WebP") },
+      responses: answers(CompanyProfile),
+    }),
+    async (c) => c.json(await setLogo(c.env, c.var.host, await readBytes(c, "A logo", limits.photoBytes)), 200),
   )
   .openapi(
     createRoute({
       method: "delete",
-      path: "/host/members/{id}",
+      path: "/host/company/logo",
+      tags,
+      summary: "Remove the logo",
+      ...asHost,
+      responses: answers(CompanyProfile),
+    }),
+    async (c) => c.json(await setLogo(c.env, c.var.host, null), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "get",
+      path: "/host/keys",
+      tags,
+      summary: "Your keys",
+      ...asHost,
+      responses: answers(pageOf(CompanyKey)),
+    }),
+    async (c) => c.json(await listKeys(c.env, c.var.host.companyId), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "post",
+      path: "/host/keys",
+      tags,
+      summary: "Make another key",
+      ...asHost,
+      request: { body: jsonBody(KeyInput) },
+      responses: answers(NewCompanyKey),
+    }),
+    async (c) => c.json(await createKey(c.env, c.var.host, c.req.valid("json").name), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "post",
+      path: "/host/keys/{id}/rotate",
+      tags,
+      summary: "Replace a key. The old one stops working at once",
+      ...asHost,
+      request: { params: IdParam },
+      responses: answers(NewCompanyKey),
+    }),
+    async (c) => c.json(await rotateKey(c.env, c.var.host, c.req.valid("param").id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "delete",
+      path: "/host/keys/{id}",
+      tags,
+      summary: "Revoke a key, unless it is the last",
       ...asHost,
       request: { params: IdParam },
       responses: answersNothing,
     }),
     async (c) => {
-      const { id } = c.req.valid("param");
-      found((await transact(c.env, (work) => endMemberships(work, c.var.companyId, [id], "removed")))[0], "Member");
+      await revokeKey(c.env, c.var.host, c.req.valid("param").id);
       return c.body(null, 204);
     },
   );

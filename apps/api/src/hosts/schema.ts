@@ -4,6 +4,14 @@ import { id, moment } from "../db/columns";
 
 export const companyKeys = pgTable(
   "company_keys",
-  { id: id(), companyId: companyReference(), hash: text().notNull().unique(), createdAt: moment().notNull() },
+  {
+    id: id(),
+    companyId: companyReference(),
+    name: text().notNull(),
+    hash: text().notNull().unique(),
+    endsWith: text().notNull(),
+    createdAt: moment().notNull(),
+    lastUsedAt: moment(),
+  },
   (table) => [index().on(table.companyId)],
 );

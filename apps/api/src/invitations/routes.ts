@@ -1,63 +1,97 @@
 import { createRoute } from "@hono/zod-openapi";
-import { Id } from "@partners/contracts/common";
-import { and, eq, isNull } from "drizzle-orm";
-import { customAlphabet } from "nanoid";
-import * as z from "zod";
+import { pageOf, PageQuery } from "@partners/contracts/common";
+import { Invitation, RedeemInput } from "@partners/contracts/invitations";
 import { asPerson } from "../accounts/guard";
-import { only } from "../db/columns";
-import { asHost } from "../hosts/guard";
-import { found } from "../http/refusal";
-import { answers, IdParam, jsonBody, router } from "../http/router";
-import { invitations } from "./schema";
+import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { accept, askForRenewal, decline, getReceived, hide, listReceived, redeem } from "./answering";
 
-const newCode = customAlphabet("ABCDEFGHJKLMNPQRSTUVWXYZ23456789", 8);
-const Invitation = z.object({ id: Id, code: z.string(), companyId: Id });
-const view = { id: invitations.id, code: invitations.code, companyId: invitations.companyId };
+const tags = ["Invitations"];
 
 export const invitationRoutes = router()
   .openapi(
     createRoute({
-      method: "post",
-      path: "/host/invitations",
-      ...asHost,
-      request: { body: jsonBody(z.object({ teamIds: z.array(Id), staff: z.boolean().optional() })) },
-      responses: answers(Invitation),
+      method: "get",
+      path: "/invitations",
+      tags,
+      summary: "Your open and lately expired invitations, and accepted ones that still need a card",
+      ...asPerson,
+      request: { query: PageQuery },
+      responses: answers(pageOf(Invitation)),
     }),
-    async (c) => {
-      const values = { ...c.req.valid("json"), companyId: c.var.companyId, code: newCode() };
-      return c.json(only(await c.env.db.insert(invitations).values(values).returning(view)), 200);
-    },
+    async (c) => c.json(await listReceived(c.env, c.var.userId, c.req.valid("query")), 200),
   )
   .openapi(
     createRoute({
       method: "post",
       path: "/invitations/redeem",
+      tags,
+      summary: "Look up a code or link. This spends nothing",
       ...asPerson,
-      request: { body: jsonBody(z.object({ code: Id })) },
+      request: { body: jsonBody(RedeemInput) },
       responses: answers(Invitation),
     }),
-    async (c) => {
-      const [row] = await c.env.db
-        .select(view)
-        .from(invitations)
-        .where(eq(invitations.code, c.req.valid("json").code));
-      return c.json(found(row, "Invitation"), 200);
-    },
+    async (c) => c.json(await redeem(c.env, c.var.userId, c.req.valid("json").code, c.env.addressOf(c.req.raw)), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "get",
+      path: "/invitations/{id}",
+      tags,
+      summary: "One of your invitations",
+      ...asPerson,
+      request: { params: IdParam },
+      responses: answers(Invitation),
+    }),
+    async (c) => c.json(await getReceived(c.env, c.var.userId, c.req.valid("param").id), 200),
   )
   .openapi(
     createRoute({
       method: "post",
       path: "/invitations/{id}/accept",
+      tags,
+      summary: "Accept. You are a member once you have saved a card",
       ...asPerson,
       request: { params: IdParam },
       responses: answers(Invitation),
     }),
+    async (c) => c.json(await accept(c.env, c.var.userId, c.req.valid("param").id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "post",
+      path: "/invitations/{id}/decline",
+      tags,
+      summary: "Decline",
+      ...asPerson,
+      request: { params: IdParam },
+      responses: answers(Invitation),
+    }),
+    async (c) => c.json(await decline(c.env, c.var.userId, c.req.valid("param").id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "post",
+      path: "/invitations/{id}/ask-renewal",
+      tags,
+      summary: "Ask the company to renew an expired invitation",
+      ...asPerson,
+      request: { params: IdParam },
+      responses: answers(Invitation),
+    }),
+    async (c) => c.json(await askForRenewal(c.env, c.var.userId, c.req.valid("param").id), 200),
+  )
+  .openapi(
+    createRoute({
+      method: "delete",
+      path: "/invitations/{id}",
+      tags,
+      summary: "Take an invitation off your list without answering it",
+      ...asPerson,
+      request: { params: IdParam },
+      responses: answersNothing,
+    }),
     async (c) => {
-      const [row] = await c.env.db
-        .update(invitations)
-        .set({ acceptedBy: c.var.userId })
-        .where(and(eq(invitations.id, c.req.valid("param").id), isNull(invitations.acceptedBy)))
-        .returning(view);
-      return c.json(found(row, "Invitation"), 200);
+      await hide(c.env, c.var.userId, c.req.valid("param").id);
+      return c.body(null, 204);
     },
   );

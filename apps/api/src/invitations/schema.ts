@@ -1,13 +1,76 @@
-import { boolean, pgTable, text } from "drizzle-orm/pg-core";
+import type { HostInvitation } from "@partners/contracts/host-invitations";
+import type { PartyKind } from "@partners/contracts/hosts";
+import { sql } from "drizzle-orm";
+import { boolean, index, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
+import { users } from "../accounts/schema";
 import { companyReference } from "../companies/schema";
-import { id } from "../db/columns";
+import { id, moment } from "../db/columns";
 
-export const invitations = pgTable("invitations", {
-  id: id(),
-  companyId: companyReference(),
-  code: text().notNull().unique(),
-  teamIds: text().array().notNull(),
-  staff: boolean().notNull().default(false),
-  acceptedBy: text(),
-  admitted: boolean().notNull().default(false),
-});
+export const invitations = pgTable(
+  "invitations",
+  {
+    id: id(),
+    companyId: companyReference(),
+    code: text().notNull().unique(),
+    /** Expiry is no state: it is read off the clock. */
+    state: text().$type<"pending" | "accepted" | "declined" | "withdrawn">().notNull().default("pending"),
+    teamIds: text().array().notNull(),
+    inviterName: text().notNull(),
+    note: text(),
+    email: text(),
+    name: text(),
+    cardId: text(),
+    partyKind: text().$type<PartyKind>(),
+    staff: boolean().notNull(),
+    recipientOnly: boolean().notNull(),
+    createdAt: moment().notNull(),
+    expiresAt: moment().notNull(),
+    accessEndsAt: moment(),
+    answeredAt: moment(),
+    acceptedBy: text().references(() => users.id, { onDelete: "set null" }),
+    /** Set when the teams were granted, and kept after the card is gone: an invitation grants once. */
+    memberCardId: text(),
+    renewalAskedAt: moment(),
+    sendMail: boolean().notNull(),
+    mailStatus: text().$type<HostInvitation["mailStatus"]>().notNull(),
+    mailError: text(),
+    remindAt: moment(),
+    idempotencyKey: text(),
+    requestDigest: text(),
+  },
+  (table) => [
+    index().on(table.companyId, table.createdAt, table.id),
+    index().on(table.email),
+    index()
+      .on(table.cardId)
+      .where(sql`${table.cardId} is not null`),
+    index()
+      .on(table.acceptedBy)
+      .where(sql`${table.acceptedBy} is not null`),
+    index()
+      .on(table.memberCardId)
+      .where(sql`${table.memberCardId} is not null`),
+    index()
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
+    uniqueIndex()
+      .on(table.companyId, table.idempotencyKey)
+      .where(sql`${table.idempotencyKey} is not null`),
+  ],
+);
+
+export type InvitationRow = typeof invitations.$inferSelect;
+
+/** Codes that a person has entered. They hold the code and not the invitation, so that a reissue voids them. */
+export const redemptions = pgTable(
+  "redemptions",
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    code: text().notNull(),
+    /** The person hid the invitation while it had this expiry. Extending it brings it back. */
+    hiddenExpiry: moment(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.code] }), index().on(table.code)],
+);

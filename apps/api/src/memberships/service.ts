@@ -4,6 +4,7 @@ import { joinTeamChannels, leaveTeamChannel } from "../chats/team-channels";
 import { companies } from "../companies/schema";
 import { isAnyOf, only } from "../db/columns";
 import type { Work } from "../db/work";
+import { noteDepartures } from "../hosts/departures";
 import { leaveMeetings } from "../meetings/departures";
 import { discardImages } from "../storage/images";
 import { teamMembers, teams } from "../teams/schema";
@@ -94,6 +95,7 @@ export async function endMemberships(
   if (ended.length === 0) return ended;
   const endedIds = ended.map((card) => card.id);
   await takePlaces(work, companyId, endedIds);
+  if (cause === "left") await noteDepartures(work, { companyId, name: "partner" }, ended);
   await work.db.delete(cards).where(ending);
   await discardImages(
     work,
