@@ -19,7 +19,7 @@ export const sessionEnded: Signal<Identity> = {
 
 export const signedOut = (): Refusal => new Refusal(401, "unauthorized", "Sign in again");
 
-export const signAccessToken = ({ keys, clock }: Parts, sessionId: string): Promise<string> =>
+export const signAccessToken = ({ keys, clock }: Pick<Parts, "keys" | "clock">, sessionId: string): Promise<string> =>
   new SignJWT()
     .setProtectedHeader({ alg: "HS256" })
     .setSubject(sessionId)
