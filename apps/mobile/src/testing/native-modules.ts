@@ -9,6 +9,7 @@ jest.mock("react-native-webrtc", () => ({}));
 jest.mock("expo-secure-store", () => require("./phone").secureStore);
 jest.mock("expo-notifications", () => require("./phone").notificationCentre);
 jest.mock("expo-linking", () => require("./phone").linking);
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
