@@ -12,10 +12,13 @@ receiver.unref();
 const [author, colleague, stranger, neighbour, former] = await Promise.all([1, 2, 3, 4, 5].map(() => signUp(server)));
 const authorSocket = await author.connect();
 
+await author.secondDevice();
+const device = (await author.list("/account/devices")).find(({ current }) => !current);
+
 async function newWorld() {
   const world = await furnishCompany(server, "Alder", author, authorSocket, colleague);
   const webhook = await world.host.post("/host/webhooks", { url: receiver.url.href, events: ["invitation.declined"] });
-  return { ...world, ids: { ...world.ids, webhook: webhook.id, roomToken: world.roomToken } };
+  return { ...world, ids: { ...world.ids, webhook: webhook.id, device: device.id, roomToken: world.roomToken } };
 }
 
 const world = await newWorld();
