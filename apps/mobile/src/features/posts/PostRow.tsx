@@ -5,7 +5,7 @@ import { space } from "../../theme";
 import { Avatar, formatDayAndTime, IconButton, Row, Text } from "../../ui";
 import { AttachmentList } from "../attachments/AttachmentList";
 import { useCard } from "../cards/use-card";
-import { LinkedText } from "../composer/LinkedText";
+import { LinkedText } from "../../ui/LinkedText";
 
 interface Props {
   post: Topic | Reply;
