@@ -34,14 +34,21 @@ await rival.admit(stranger, [rivalTeam], { displayName: "Stranger" });
 
 const outsiders = [
   { name: "a stranger", caller: stranger, ownTeam: rivalTeam.id, socket: await stranger.connect() },
-  { name: "a member of another team", caller: neighbour, ownTeam: world.otherTeam.id, socket: await neighbour.connect() },
+  {
+    name: "a member of another team",
+    caller: neighbour,
+    ownTeam: world.otherTeam.id,
+    socket: await neighbour.connect(),
+  },
   { name: "a former member", caller: former, ownTeam: world.team.id, socket: formerSocket },
   { name: "another company's host", caller: rival, ownTeam: rivalTeam.id },
   { name: "nobody", caller: new Caller(server.url), ownTeam: rivalTeam.id },
 ];
 
 const missingIds = Object.fromEntries(Object.keys(world.ids).map((name) => [name, `missing${name}`]));
-const teamSecrets = new RegExp(Object.values({ ...world.ids, company: "Alder (team|author|colleague|topic|me)" }).join("|"));
+const teamSecrets = new RegExp(
+  Object.values({ ...world.ids, company: "Alder (team|author|colleague|topic|me)" }).join("|"),
+);
 
 const fill = (template, ids) =>
   template === undefined || template instanceof Uint8Array
@@ -98,7 +105,9 @@ describe("outsiders", () => {
         } else {
           const foreign = await ask(world.ids);
           expect(foreign.status, who).toBe(404);
-          expect(inNames(foreign, world.ids), who).toBe(inNames(await ask(missingIds), { ...missingIds, company: own.company ?? missingIds.company }));
+          expect(inNames(foreign, world.ids), who).toBe(
+            inNames(await ask(missingIds), { ...missingIds, company: own.company ?? missingIds.company }),
+          );
         }
       }
     }
@@ -132,11 +141,17 @@ describe("outsiders", () => {
 
 // Shows that each request above was a real one: the same request finds its target for those who may make it.
 describe("insiders", () => {
-  test.each(operations.filter(({ name }) => [routeDecisions[name]].flat()[0]?.path))("$name", async ({ name, method }) => {
-    const { host, ids } = method === "GET" ? world : await newWorld();
-    for (const decision of [routeDecisions[name]].flat()) {
-      const { status, body } = await attempt(decision.kind === "host" ? host : author, method, decision, { ...ids, ownTeam: ids.team });
-      expect([200, 204, 400, 409], JSON.stringify(body)).toContain(status);
-    }
-  });
+  test.each(operations.filter(({ name }) => [routeDecisions[name]].flat()[0]?.path))(
+    "$name",
+    async ({ name, method }) => {
+      const { host, ids } = method === "GET" ? world : await newWorld();
+      for (const decision of [routeDecisions[name]].flat()) {
+        const { status, body } = await attempt(decision.kind === "host" ? host : author, method, decision, {
+          ...ids,
+          ownTeam: ids.team,
+        });
+        expect([200, 204, 400, 409], JSON.stringify(body)).toContain(status);
+      }
+    },
+  );
 });

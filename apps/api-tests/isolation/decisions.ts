@@ -63,7 +63,10 @@ export const routeDecisions = {
   "POST /attachments": company("/attachments", { companyId: "<company>", ...fileFacts }),
   "GET /attachments/{id}": [team("/attachments/<file>"), team("/attachments/<looseFile>")],
 
-  "GET /companies/{id}/topics": [company("/companies/<company>/topics"), team("/companies/<company>/topics?teamId=<team>")],
+  "GET /companies/{id}/topics": [
+    company("/companies/<company>/topics"),
+    team("/companies/<company>/topics?teamId=<team>"),
+  ],
   "POST /teams/{id}/topics": [
     team("/teams/<team>/topics", { title: "x" }),
     team("/teams/<ownTeam>/topics", { title: "x", attachmentIds: ["<looseFile>"] }),

@@ -22,7 +22,10 @@ async function observe(world, colleague) {
     for (const { kind, path = name.slice(4) } of name.startsWith("GET") ? [decisions].flat() : []) {
       const caller = { host: world.host, ownCompany: world.host, team: colleague, company: colleague }[kind];
       // A file's links are signed afresh for each request.
-      const answer = await caller?.call("GET", path.replaceAll(/<(\w+)>/g, (_, id) => world.ids[id]));
+      const answer = await caller?.call(
+        "GET",
+        path.replaceAll(/<(\w+)>/g, (_, id) => world.ids[id]),
+      );
       seen[path] = JSON.stringify(answer?.body)?.replaceAll(/downloads\/[\w.-]+|DTSTAMP:\w+/g, "");
     }
   }

@@ -4,7 +4,10 @@ import { upload } from "@partners/testkit/files";
 import sharp from "sharp";
 import { button, checkScreen, expect, test, visibleText } from "../support/fixtures";
 
-const picture = (background) => sharp({ create: { width: 900, height: 600, channels: 3, background } }).png().toBuffer();
+const picture = (background) =>
+  sharp({ create: { width: 900, height: 600, channels: 3, background } })
+    .png()
+    .toBuffer();
 
 async function openPosts(page, company) {
   await button(page, new RegExp(company)).click();
@@ -39,9 +42,12 @@ test("check 6: a topic with a PDF is on top with 0 replies, and with 1 after a r
   await expect(row).toContainText("0 replies");
   await row.click();
   const downloading = page.waitForEvent("download");
-  await button(page, "Open 報價單.pdf").click();
+  await button(page, /報價單.pdf/).click();
   const download = await downloading;
-  expect([download.suggestedFilename(), await readFile(await download.path(), "utf8")]).toEqual(["報價單.pdf", "%PDF-1.4 prices"]);
+  expect([download.suggestedFilename(), await readFile(await download.path(), "utf8")]).toEqual([
+    "報價單.pdf",
+    "%PDF-1.4 prices",
+  ]);
   await page.getByLabel("Write a reply").fill("Delivery is included.");
   await button(page, "Send").click();
   await expect(page.getByRole("heading", { name: "1 reply" })).toBeVisible();
@@ -55,7 +61,10 @@ test("check 4: a topic shows the title and photo of the card in its own company"
   const { ann } = first;
   await second.host.admit(ann, [second.team], { displayName: "Ann Lee", title: "Board observer" });
   const page = await openApp(ann);
-  for (const [{ host }, title, colour] of [[first, "Account manager", "teal"], [second, "Board observer", "orange"]]) {
+  for (const [{ host }, title, colour] of [
+    [first, "Account manager", "teal"],
+    [second, "Board observer", "orange"],
+  ]) {
     const { photoUrl } = await ann.put(`/companies/${host.id}/card/photo`, await picture(colour));
     await page.goto("/app/");
     await openPosts(page, host.name);
@@ -67,7 +76,10 @@ test("check 4: a topic shows the title and photo of the card in its own company"
   }
 });
 
-test("topics arrive live and unread, and only one's own posts can be edited and deleted", async ({ server, openApp }) => {
+test("topics arrive live and unread, and only one's own posts can be edited and deleted", async ({
+  server,
+  openApp,
+}) => {
   const { host, team, ann, bob } = await teamChat(server);
   const page = await openApp(ann);
   await openPosts(page, "Northwind");

@@ -48,11 +48,11 @@ function SentFile({ file }: { file: Attachment }): ReactElement {
       .finally(() => setProgress(undefined));
   }
   return (
-    <Touchable aria-label={`Open ${file.fileName}`} onPress={open} style={styles.file}>
+    <Touchable onPress={open} style={styles.file}>
       {file.thumbnail ? <Thumbnail file={file} {...file.thumbnail} /> : null}
       <FileRow file={file} progress={progress}>
         <View style={styles.download}>
-          <Icon name="download" size={18} color="muted" />
+          <Icon name="download" size={18} label="Open" />
         </View>
       </FileRow>
     </Touchable>
@@ -77,7 +77,7 @@ function Thumbnail({ file, width, height }: { file: Attachment; width: number; h
       recyclingKey={file.id}
       // The library's disk cache cannot be purged by company.
       cachePolicy="memory"
-      accessibilityLabel={file.fileName}
+      accessibilityLabel="Preview"
       style={[styles.thumbnail, { width: width * scale, height: height * scale }]}
     />
   );

@@ -26,10 +26,14 @@ test("a failed upload survives a restart, can be retried, and leaves the device 
   standIn.companies = [aCompany("Acme")];
   const { session } = await launchSignedIn();
   const attachment = { id: "file1", uploadedBy: "card-acme", state: "uploading", thumbnail: null, uploadUrl: "link" };
-  serve(http.post("*/attachments", async ({ request }) => HttpResponse.json({ ...(await request.json()), ...attachment })));
+  serve(
+    http.post("*/attachments", async ({ request }) => HttpResponse.json({ ...(await request.json()), ...attachment })),
+  );
   const send = jest.spyOn(File.prototype, "upload").mockRejectedValueOnce(new Error("Network lost"));
   const id = await uploadsOf(session).add("acme", await pickQuotation());
-  await waitFor(() => expect(uploadsOf(session).store.getState()[id]).toMatchObject({ failure: "Upload failed", sizeBytes: 5 }));
+  await waitFor(() =>
+    expect(uploadsOf(session).store.getState()[id]).toMatchObject({ failure: "Upload failed", sizeBytes: 5 }),
+  );
 
   await killApp();
   const restarted = (await launchApp()).state.getState().session;
@@ -53,7 +57,12 @@ test("downloads keep their names, stay in their folders, and never overwrite eac
   const names = ["報價單.pdf", "報價單.pdf", "../../escape.pdf"];
   for (const [index, fileName] of names.entries()) {
     const folder = folderOf(session, "acme", "downloads", `file${index}`);
-    await deviceFiles.open({ fileName, mimeType: "application/pdf", sizeBytes: 6 }, folder, async () => `${index}`, transfer);
+    await deviceFiles.open(
+      { fileName, mimeType: "application/pdf", sizeBytes: 6 },
+      folder,
+      async () => `${index}`,
+      transfer,
+    );
   }
   const opened = shareAsync.mock.calls.map(([uri]) => new File(uri));
   expect(opened.map((file) => [decodeURIComponent(file.name), file.textSync()])).toEqual([

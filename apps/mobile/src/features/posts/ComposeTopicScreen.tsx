@@ -8,7 +8,20 @@ import { StyleSheet } from "react-native";
 import * as z from "zod";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useOnline, useSession, useTeamFilter } from "../../session";
-import { Button, Chip, FormError, FormField, IconButton, QueryView, Row, Screen, Stack, Text, useDiscardGuard, useSchemaForm } from "../../ui";
+import {
+  Button,
+  Chip,
+  FormError,
+  FormField,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useDiscardGuard,
+  useSchemaForm,
+} from "../../ui";
 import { FileRow } from "../attachments/FileRow";
 import { PendingFiles, useFilesReady } from "../attachments/PendingFiles";
 import { uploadsOf } from "../attachments/uploads";
@@ -78,7 +91,12 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   const footer = (
     <>
       <SpeakingAs companyId={companyId} audience={teams.find(({ id }) => id === teamId)?.name ?? ""} />
-      <Button label={topic ? "Save" : "Post"} busy={form.busy} disabled={!online || !filesReady} onPress={form.submit} />
+      <Button
+        label={topic ? "Save" : "Post"}
+        busy={form.busy}
+        disabled={!online || !filesReady}
+        onPress={form.submit}
+      />
     </>
   );
   return (
@@ -106,11 +124,24 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
       <Stack gap="xs">
         {kept.map((file) => (
           <FileRow key={file.id} file={file}>
-            <IconButton icon="x" label={`Remove ${file.fileName}`} color="muted" onPress={() => setKept(kept.filter((other) => other !== file))} />
+            <IconButton
+              icon="x"
+              label={`Remove ${file.fileName}`}
+              color="muted"
+              onPress={() => setKept(kept.filter((other) => other !== file))}
+            />
           </FileRow>
         ))}
         <PendingFiles fileIds={fileIds} onRemove={(gone) => setFileIds(fileIds.filter((id) => id !== gone))} />
-        <Button small kind="secondary" icon="paperclip" label="Attach a file" disabled={picker.disabled} onPress={picker.open} style={styles.attach} />
+        <Button
+          small
+          kind="secondary"
+          icon="paperclip"
+          label="Attach a file"
+          disabled={picker.disabled}
+          onPress={picker.open}
+          style={styles.attach}
+        />
       </Stack>
     </Screen>
   );

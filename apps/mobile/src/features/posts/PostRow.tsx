@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
 import { Avatar, formatDayAndTime, IconButton, Row, Text } from "../../ui";
+import { LinkedText } from "../../ui/LinkedText";
 import { AttachmentList } from "../attachments/AttachmentList";
 import { useCard } from "../cards/use-card";
-import { LinkedText } from "../../ui/LinkedText";
 
 interface Props {
   post: Topic | Reply;

@@ -6,7 +6,20 @@ import { View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession, useTeamFilter } from "../../session";
 import { space, themedStyles } from "../../theme";
-import { Avatar, Capsule, EmptyState, FLOATING_CLEARANCE, FloatingButton, formatRecent, Icon, ListRow, plural, QueryView, Row, Text } from "../../ui";
+import {
+  Avatar,
+  Capsule,
+  EmptyState,
+  FLOATING_CLEARANCE,
+  FloatingButton,
+  formatRecent,
+  Icon,
+  ListRow,
+  plural,
+  QueryView,
+  Row,
+  Text,
+} from "../../ui";
 import { useCard } from "../cards/use-card";
 import { topicsQuery } from "./queries";
 

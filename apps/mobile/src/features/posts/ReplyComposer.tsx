@@ -47,7 +47,11 @@ export function ReplyComposer({ topic, teamName, answering, onStopAnswering, onS
   return (
     <>
       {answering ? (
-        <Banner icon="reply" message={`Answering ${answering.authorName}`} action={{ label: "Cancel", onPress: onStopAnswering }} />
+        <Banner
+          icon="reply"
+          message={`Answering ${answering.authorName}`}
+          action={{ label: "Cancel", onPress: onStopAnswering }}
+        />
       ) : null}
       <Composer
         immediate

@@ -61,12 +61,27 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
   function offerActions(post: Topic | Reply, authorName: string): void {
     const reply = "topicId" in post ? post : undefined;
     const own = post.authorCardId === card.id;
-    const edit = (): void => (reply ? setEditing(reply) : navigation.navigate("ComposeTopic", { companyId, topicId: post.id }));
+    const edit = (): void =>
+      reply ? setEditing(reply) : navigation.navigate("ComposeTopic", { companyId, topicId: post.id });
     choose(reply ? "Reply" : "Topic", [
-      Boolean(reply) && !topic.deleted && { label: "Answer", icon: "reply", onPress: () => setAnswering({ replyId: post.id, authorName }) },
-      { label: "Copy text", icon: "copy", onPress: () => setStringAsync(post.body || topic.title).then(() => toast("Copied")) },
+      Boolean(reply) &&
+        !topic.deleted && {
+          label: "Answer",
+          icon: "reply",
+          onPress: () => setAnswering({ replyId: post.id, authorName }),
+        },
+      {
+        label: "Copy text",
+        icon: "copy",
+        onPress: () => setStringAsync(post.body || topic.title).then(() => toast("Copied")),
+      },
       own && { label: "Edit", icon: "pencil", onPress: edit },
-      own && { label: "Delete", icon: "trash", danger: true, onPress: () => remove(post).catch((error: unknown) => toast(messageOf(error))) },
+      own && {
+        label: "Delete",
+        icon: "trash",
+        danger: true,
+        onPress: () => remove(post).catch((error: unknown) => toast(messageOf(error))),
+      },
     ]);
   }
 
@@ -89,7 +104,13 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
     </>
   );
   const composer = (
-    <ReplyComposer topic={topic} teamName={teamName} answering={answering} onStopAnswering={() => setAnswering(undefined)} onSent={onSent} />
+    <ReplyComposer
+      topic={topic}
+      teamName={teamName}
+      answering={answering}
+      onStopAnswering={() => setAnswering(undefined)}
+      onSent={onSent}
+    />
   );
   return (
     <Screen title={teamName} subtitle={name} footer={topic.deleted ? undefined : composer}>
@@ -98,7 +119,11 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
         data={inThreads(replies.data ?? [])}
         keyExtractor={(reply) => reply.id}
         renderItem={({ item }) => (
-          <PostRow post={item} nested={item.parentReplyId !== null} onActions={(authorName) => offerActions(item, authorName)} />
+          <PostRow
+            post={item}
+            nested={item.parentReplyId !== null}
+            onActions={(authorName) => offerActions(item, authorName)}
+          />
         )}
         ListHeaderComponent={opening}
         ListEmptyComponent={<QueryView query={replies}>{() => null}</QueryView>}

@@ -9,7 +9,11 @@ function change<Data>({ queryClient }: Session, queryKey: QueryKey, update: (dat
   if (queryClient.isFetching({ queryKey }) > 0) void refetch(queryClient, { queryKey });
 }
 
-function changeLists(session: Session, companyId: string, update: (list: TopicPages, teamId: unknown) => TopicPages): void {
+function changeLists(
+  session: Session,
+  companyId: string,
+  update: (list: TopicPages, teamId: unknown) => TopicPages,
+): void {
   for (const { queryKey } of session.queryClient.getQueryCache().findAll({ queryKey: topicListsKey(companyId) })) {
     change<TopicPages>(session, queryKey, (list) => update(list, queryKey.at(-1)));
   }
