@@ -39,6 +39,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Mic from "lucide-react-native/icons/mic";
 import MicOff from "lucide-react-native/icons/mic-off";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
+import Minus from "lucide-react-native/icons/minus";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -117,6 +118,7 @@ export const glyphs = {
   mic: Mic,
   "mic-off": MicOff,
   "minimize-2": Minimize2,
+  minus: Minus,
   newspaper: Newspaper,
   paperclip: Paperclip,
   pencil: Pencil,

@@ -2,7 +2,8 @@ import { lazy, type Routes } from "../../navigation/route";
 
 export type MeetingParams = {
   Meeting: { companyId: string; meetingId: string };
-  ScheduleMeeting: { companyId: string; meetingId?: string };
+  ScheduleMeeting: { companyId: string; teamId?: string };
+  EditMeeting: { companyId: string; meetingId: string };
 };
 
 export const meetingRoutes: Routes<MeetingParams> = {
@@ -17,5 +18,11 @@ export const meetingRoutes: Routes<MeetingParams> = {
     access: "member",
     under: "meetings",
     screen: lazy(async () => (await import("./ScheduleMeetingScreen")).ScheduleMeetingScreen),
+  },
+  EditMeeting: {
+    path: "c/:companyId/meetings/:meetingId/edit",
+    access: "member",
+    under: "meetings",
+    screen: lazy(async () => (await import("./ScheduleMeetingScreen")).EditMeetingScreen),
   },
 };

@@ -1,0 +1,175 @@
+import { unwrap } from "@partners/client/http";
+import { Id } from "@partners/contracts/common";
+import { meetingLimits } from "@partners/contracts/meeting-rules";
+import { Meeting, MeetingInput } from "@partners/contracts/meetings";
+import { addWeeks } from "date-fns/addWeeks";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import * as z from "zod";
+import { useAppNavigation } from "../../navigation/hooks";
+import { MomentInput } from "../../platform/MomentInput";
+import { useCompany, useOnline, useSession } from "../../session";
+import {
+  Button,
+  Chip,
+  formatDay,
+  FormError,
+  FormField,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useDiscardGuard,
+  useSchemaForm,
+} from "../../ui";
+import { SpeakingAs } from "../cards/SpeakingAs";
+import { ClashWarning } from "./ClashWarning";
+import { InviteePicker } from "./InviteePicker";
+import { storeMeeting } from "./queries";
+import { Stepper } from "./Stepper";
+import { deviceZone, formatLength, zoneNote } from "./wording";
+
+const Plan = MeetingInput.omit({ timeZone: true })
+  .required()
+  .extend({ teamId: Id, inviteeCardIds: z.array(Id).nullable() });
+type Plan = z.infer<typeof Plan>;
+
+function Group({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="sm" role="group" aria-label={label}>
+      <Text variant="secondary" color="secondary" bold>
+        {label}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+/** Schedules a meeting, or edits the one given. */
+export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: string }): ReactElement {
+  const session = useSession();
+  const company = useCompany();
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const [defaults] = useState<Plan>(() => ({
+    title: meeting?.title ?? "",
+    startAt:
+      meeting?.startAt ??
+      roundToNearestMinutes(session.socket.now(), { nearestTo: 30, roundingMethod: "ceil" }).toISOString(),
+    durationMin: meeting?.durationMin ?? meetingLimits.defaultDurationMin,
+    occurrences: 1,
+    teamId: meeting?.teamId ?? teamId ?? company.teams[0]?.id ?? "",
+    inviteeCardIds: meeting?.inviteeCardIds ?? null,
+  }));
+
+  async function save({ teamId: id, occurrences, inviteeCardIds, ...fields }: Plan): Promise<void> {
+    const json = { ...fields, timeZone: deviceZone(), inviteeCardIds: inviteeCardIds ?? undefined };
+    const request = meeting
+      ? session.api.meetings[":id"].$patch({ param: { id: meeting.id }, json })
+      : session.api.teams[":id"].meetings.$post({ param: { id }, json: { ...json, occurrences } });
+    const saved = await unwrap(request, Meeting);
+    storeMeeting(session, saved);
+    if (meeting) navigation.popTo("Meeting", { companyId: company.id, meetingId: saved.id });
+    else navigation.replace("Meeting", { companyId: company.id, meetingId: saved.id });
+  }
+
+  const { control, submit, busy, dirty, setValue } = useSchemaForm(Plan, defaults, save);
+  useDiscardGuard(dirty && !busy);
+  const plan = { ...defaults, ...useWatch({ control }) };
+  const { errors } = useFormState({ control });
+  const edit = { shouldDirty: true, shouldValidate: true };
+  const start = new Date(plan.startAt);
+  const setStart = (moment: Date): void => setValue("startAt", moment.toISOString(), edit);
+  const slots = Array.from({ length: plan.occurrences }, (_, week) => ({
+    startAt: addWeeks(start, week).toISOString(),
+    durationMin: plan.durationMin,
+  }));
+  const team = company.teams.find(({ id }) => id === plan.teamId);
+
+  return (
+    <Screen
+      title={meeting ? "Edit meeting" : "Schedule a meeting"}
+      subtitle={company.name}
+      layout="form"
+      footer={
+        <Button label={meeting ? "Save changes" : "Schedule meeting"} busy={busy} disabled={!online} onPress={submit} />
+      }
+    >
+      <FormError control={control} />
+      <FormField control={control} name="title" label="Title" returnKeyType="done" />
+      {meeting?.state === "live" ? null : (
+        <Group label="Start">
+          <Row>
+            <MomentInput label="Date" mode="date" value={start} onChange={setStart} />
+            <MomentInput label="Time" mode="time" value={start} onChange={setStart} />
+          </Row>
+          <Text variant="meta" color={errors.startAt ? "errorText" : "muted"} aria-live="polite">
+            {errors.startAt?.message ?? zoneNote()}
+          </Text>
+        </Group>
+      )}
+      <Group label="Duration">
+        <Stepper
+          labels={["Shorter", "Longer"]}
+          shown={formatLength(plan.durationMin)}
+          value={plan.durationMin}
+          step={15}
+          min={meetingLimits.minDurationMin}
+          max={meetingLimits.maxDurationMin}
+          onChange={(minutes) => setValue("durationMin", minutes, edit)}
+        />
+      </Group>
+      <ClashWarning slots={slots} ownId={meeting?.id} />
+      {meeting ? null : (
+        <Group label="Repeat">
+          <Row role="radiogroup" aria-label="Repeat">
+            <Chip label="Once" selected={plan.occurrences === 1} onPress={() => setValue("occurrences", 1, edit)} />
+            <Chip label="Weekly" selected={plan.occurrences > 1} onPress={() => setValue("occurrences", 12, edit)} />
+          </Row>
+          {plan.occurrences > 1 ? (
+            <Stepper
+              labels={["Fewer weeks", "More weeks"]}
+              shown={`${plan.occurrences} times, until ${formatDay(addWeeks(start, plan.occurrences - 1))}`}
+              value={plan.occurrences}
+              step={1}
+              min={2}
+              max={meetingLimits.occurrences}
+              onChange={(count) => setValue("occurrences", count, edit)}
+            />
+          ) : null}
+        </Group>
+      )}
+      {meeting || company.teams.length < 2 ? null : (
+        <Group label="Team">
+          <Row role="radiogroup" aria-label="Team" style={styles.wrap}>
+            {company.teams.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={id === plan.teamId}
+                onPress={() => {
+                  setValue("teamId", id, edit);
+                  setValue("inviteeCardIds", null, edit);
+                }}
+              />
+            ))}
+          </Row>
+        </Group>
+      )}
+      <Group label="Invitees">
+        <InviteePicker
+          teamId={plan.teamId}
+          value={plan.inviteeCardIds}
+          onChange={(cardIds, isWholeTeam) =>
+            setValue("inviteeCardIds", isWholeTeam && !meeting ? null : cardIds, edit)
+          }
+        />
+      </Group>
+      <SpeakingAs companyId={company.id} audience={plan.inviteeCardIds ? "the invitees" : (team?.name ?? "the team")} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wrap: { flexWrap: "wrap" } });

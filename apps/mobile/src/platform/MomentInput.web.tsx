@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useColorScheme } from "react-native";
+import { radius, space, useColors } from "../theme";
+import type { MomentInputProps } from "./moment-input-props";
+
+export function MomentInput({ label, mode, value, onChange }: MomentInputProps): ReactElement {
+  const colors = useColors();
+  const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const local = new Date(value.getTime() - value.getTimezoneOffset() * 60_000).toISOString();
+  const parts = { date: local.slice(0, 10), time: local.slice(11, 16) };
+
+  function change(typed: string): void {
+    const { date, time } = { ...parts, [mode]: typed };
+    const picked = new Date(`${date}T${time}`);
+    if (!Number.isNaN(picked.getTime())) onChange(picked);
+  }
+
+  // Uncontrolled, so that a half-typed value stays until the field is left.
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      max={mode === "date" ? "2999-12-31" : undefined}
+      defaultValue={parts[mode]}
+      onChange={({ target }) => change(target.value)}
+      onBlur={({ target }) => (target.value = parts[mode])}
+      style={{
+        flex: 1,
+        minWidth: 0,
+        height: 46,
+        padding: `0 ${space.md}px`,
+        border: `1px solid ${colors.border}`,
+        borderRadius: radius.input,
+        background: colors.field,
+        color: colors.text,
+        colorScheme,
+        font: "16px system-ui",
+      }}
+    />
+  );
+}
