@@ -10,7 +10,7 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps):
   const parts = { date: local.slice(0, 10), time: local.slice(11, 16) };
 
   function change(typed: string): void {
-    const { date, time } = { ...parts, [mode]: typed };
+    const { date, time } = mode === "date" ? { ...parts, date: typed } : { ...parts, time: typed };
     const picked = new Date(`${date}T${time}`);
     if (!Number.isNaN(picked.getTime())) onChange(picked);
   }
@@ -30,7 +30,7 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps):
         height: 46,
         padding: `0 ${space.md}px`,
         border: `1px solid ${colors.border}`,
-        borderRadius: radius.input,
+        borderRadius: radius.field,
         background: colors.field,
         color: colors.text,
         colorScheme,

@@ -5,7 +5,7 @@ import { Meeting, MeetingInput } from "@partners/contracts/meetings";
 import { addWeeks } from "date-fns/addWeeks";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import * as z from "zod";
 import { useAppNavigation } from "../../navigation/hooks";
@@ -78,7 +78,7 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
   const { control, submit, busy, dirty, setValue } = useSchemaForm(Plan, defaults, save);
   useDiscardGuard(dirty && !busy);
   const plan = { ...defaults, ...useWatch({ control }) };
-  const { errors } = useFormState({ control });
+  const startError = useController({ control, name: "startAt" }).fieldState.error?.message;
   const edit = { shouldDirty: true, shouldValidate: true };
   const start = new Date(plan.startAt);
   const setStart = (moment: Date): void => setValue("startAt", moment.toISOString(), edit);
@@ -105,8 +105,8 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
             <MomentInput label="Date" mode="date" value={start} onChange={setStart} />
             <MomentInput label="Time" mode="time" value={start} onChange={setStart} />
           </Row>
-          <Text variant="meta" color={errors.startAt ? "errorText" : "muted"} aria-live="polite">
-            {errors.startAt?.message ?? zoneNote()}
+          <Text variant="meta" color={startError ? "errorText" : "muted"} aria-live="polite">
+            {startError ?? zoneNote()}
           </Text>
         </Group>
       )}

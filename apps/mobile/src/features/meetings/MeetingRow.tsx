@@ -99,7 +99,7 @@ const useStyles = themedStyles((colors) => ({
     height: 40,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: radius.input,
+    borderRadius: radius.field,
     backgroundColor: colors.pressed,
   },
   live: { backgroundColor: colors.successFill },

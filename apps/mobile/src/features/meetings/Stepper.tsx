@@ -36,6 +36,6 @@ export function Stepper({ labels: [less, more], shown, value, step, min, max, on
 }
 
 const useStyles = themedStyles((colors) => ({
-  box: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.input, backgroundColor: colors.field },
+  box: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field, backgroundColor: colors.field },
   shown: { flex: 1 },
 }));
