@@ -49,7 +49,7 @@ export function serveMetrics({ db, hub, settings }: Parts): Metrics {
     async timeRequests(c, next) {
       const done = requests.startTimer();
       await next();
-      done({ method: c.req.method, route: routePath(c), status: c.res.status });
+      done({ method: c.req.method, route: routePath(c, -1), status: c.res.status });
     },
     stop: () => server.stop(true),
   };
