@@ -7,13 +7,17 @@ export function keepSending(person, channel, url = person.url) {
   const acknowledged = [];
   let stopped = false;
   let socket;
+  let faulted;
   async function send(frame) {
-    socket ??= await person.connect(url).catch(() => undefined);
-    if (!socket) return undefined;
+    if (!socket) {
+      socket = await person.connect(url).catch(() => undefined);
+      if (!socket) return undefined;
+      faulted = Promise.race([socket.closed, socket.next("error").catch(() => undefined)]);
+    }
     socket.send(frame);
     const answer = await Promise.race([
       socket.next("message.state", (event) => event.clientId === frame.clientId).catch(() => undefined),
-      socket.closed,
+      faulted,
     ]);
     if (answer?.state === "sent") return answer.message;
     await socket.close();

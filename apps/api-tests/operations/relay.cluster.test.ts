@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { openRelay } from "@partners/api/realtime/relay";
 import { eventually } from "@partners/testkit/mail";
 import { sharedDatabase } from "@partners/testkit/process";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 async function join(url) {
   const heard = { messages: [], gaps: 0 };
