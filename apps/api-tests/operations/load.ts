@@ -27,7 +27,7 @@ export function keepSending(person, channel, url = person.url) {
     while (!stopped) {
       const clientId = randomUUID();
       const frame = { type: "message.send", clientId, channelId: channel.id, text: clientId };
-      acknowledged.push(await send(frame) ?? await eventually("an acknowledgement", () => send(frame)));
+      acknowledged.push((await send(frame)) ?? (await eventually("an acknowledgement", () => send(frame))));
     }
     await socket?.close();
   })();

@@ -14,7 +14,7 @@ test("messages of any size and content arrive once, in order, and not at their s
   await using database = await sharedDatabase();
   await using a = await join(database.environment.DATABASE_URL);
   await using b = await join(database.environment.DATABASE_URL);
-  const texts = fc.sample(fc.string({ unit: "binary", maxLength: 6000, size: "max" }), { numRuns: 200, seed: 8 });
+  const texts = await fc.sample(fc.string({ unit: "binary", maxLength: 6000, size: "max" }), { numRuns: 200, seed: 8 });
   const messages = [...texts, "\0\ud800", "same", "same", "x".repeat(2_000_000)];
   for (const [index, message] of messages.entries()) {
     a.send(message);

@@ -42,7 +42,10 @@ test("the demo prints working sign-ins and codes, ignores a real database, stops
   await using first = await launch(["demo"], settings);
   const maya = await signIn(first);
   const companies = await maya.list("/companies");
-  expect(companies.map(({ card }) => card.title).sort((a, b) => a.localeCompare(b))).toEqual(["Food Safety Adviser", "Supply Chain Lead"]);
+  expect(companies.map(({ card }) => card.title).sort((a, b) => a.localeCompare(b))).toEqual([
+    "Food Safety Adviser",
+    "Supply Chain Lead",
+  ]);
   expect(companies.every(({ logoUrl, card, unread }) => logoUrl && card.photoUrl && unread > 0)).toBe(true);
   expect(await maya.list("/meetings")).toHaveLength(2);
   expect((await maya.post("/invitations/redeem", codeOf(first, "Expired"))).status).toBe("expired");
@@ -70,7 +73,9 @@ test("a server keeps its secrets, serves metrics apart, and drains on SIGTERM", 
   const metrics = await new Caller(`http://127.0.0.1:${settings.METRICS_PORT}`).get("/metrics");
   expect(metrics).toContain("partners_sockets 1");
   expect(metrics).toContain("partners_jobs_failing 0");
-  expect(metrics).toMatch(/partners_request_seconds_count\{method="PUT",route="\/companies\/:id\/card",status="200"\} 2/);
+  expect(metrics).toMatch(
+    /partners_request_seconds_count\{method="PUT",route="\/companies\/:id\/card",status="200"\} 2/,
+  );
   expect((await ann.call("GET", "/metrics")).status).toBe(404);
 
   const file = { companyId: host.id, fileName: "slow.txt", mimeType: "text/plain", sizeBytes: 8 };

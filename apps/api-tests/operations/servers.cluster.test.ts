@@ -22,23 +22,26 @@ async function cutRelay(socket) {
   for (const { url } of [a, b]) await eventually("health", async () => (await fetch(`${url}/health`)).ok);
 }
 
-test.each(["from the start", "after the relay has dropped"])("order and unread hold across servers, %s", async (when) => {
-  const { host, team, ann, bob, channel } = await teamChat(a);
-  const cleo = await host.member("Cleo", [team]);
-  if (when.startsWith("after")) await cutRelay(await cleo.connect(b.url));
-  const readers = [await cleo.connect(a.url), await cleo.connect(b.url)];
-  const senders = [a, b].flatMap(({ url }) => [keepSending(ann, channel, url), keepSending(bob, channel, url)]);
-  await Promise.all(senders.map((sender) => sender.sendMore(100)));
-  const stored = await expectNothingLostOrDoubled(onB(cleo), channel, senders);
+test.each(["from the start", "after the relay has dropped"])(
+  "order and unread hold across servers, %s",
+  async (when) => {
+    const { host, team, ann, bob, channel } = await teamChat(a);
+    const cleo = await host.member("Cleo", [team]);
+    if (when.startsWith("after")) await cutRelay(await cleo.connect(b.url));
+    const readers = [await cleo.connect(a.url), await cleo.connect(b.url)];
+    const senders = [a, b].flatMap(({ url }) => [keepSending(ann, channel, url), keepSending(bob, channel, url)]);
+    await Promise.all(senders.map((sender) => sender.sendMore(100)));
+    const stored = await expectNothingLostOrDoubled(onB(cleo), channel, senders);
 
-  for (const reader of readers) {
-    await reader.next("message.new", ({ message }) => message.seq === stored.length);
-    expect(reader.ofType("message.new").map(({ message }) => message.id)).toEqual(stored.map(({ id }) => id));
-  }
-  readers[0].send({ type: "read", channelId: channel.id, seq: 150 });
-  await readers[1].next("read", ({ seq }) => seq === 150);
-  expect((await onB(cleo).list("/companies"))[0].unread).toBe(stored.length - 150);
-});
+    for (const reader of readers) {
+      await reader.next("message.new", ({ message }) => message.seq === stored.length);
+      expect(reader.ofType("message.new").map(({ message }) => message.id)).toEqual(stored.map(({ id }) => id));
+    }
+    readers[0].send({ type: "read", channelId: channel.id, seq: 150 });
+    await readers[1].next("read", ({ seq }) => seq === 150);
+    expect((await onB(cleo).list("/companies"))[0].unread).toBe(stored.length - 150);
+  },
+);
 
 test("removal on one server ends access on the other", async () => {
   const { host, ann, bob, channel } = await teamChat(a);
@@ -89,6 +92,9 @@ test("each job runs on one server", async () => {
   const addresses = Array.from({ length: 12 }, (_, index) => `guest${index}@people.example`);
   await Promise.all(addresses.map((email) => host.invite([team], { email })));
   for (const address of addresses) await mailTo(folder, address);
-  await eventually("an empty queue", async () => (await sql`select from graphile_worker.jobs where run_at <= now()`).length === 0);
+  await eventually(
+    "an empty queue",
+    async () => (await sql`select from graphile_worker.jobs where run_at <= now()`).length === 0,
+  );
   for (const address of addresses) expect(await allMailTo(folder, address)).toHaveLength(1);
 });

@@ -1,10 +1,10 @@
 import { expect, test } from "bun:test";
 import { join } from "node:path";
+import { addressReader } from "@partners/api/http/listen";
 import { webAppRoutes } from "@partners/api/site/web-app";
 import { Caller } from "@partners/testkit/caller";
 import { scratchFolder } from "@partners/testkit/process";
 import { serverForFile } from "@partners/testkit/suite";
-import { addressReader } from "@partners/api/http/listen";
 
 const server = await serverForFile({ PUBLIC_URL: "https://partners.example" });
 
@@ -19,7 +19,10 @@ test("the web app is served compressed and cacheable, and its own routes open it
   expect((await app.request("/")).headers.get("location")).toBe("/app/");
   const compressed = await app.request(`/app/${script}`, { headers: { "accept-encoding": "gzip, br" } });
   expect(await compressed.text()).toBe("small");
-  expect(compressed.headers.toJSON()).toMatchObject({ "content-encoding": "br", "cache-control": "max-age=31536000, immutable" });
+  expect(compressed.headers.toJSON()).toMatchObject({
+    "content-encoding": "br",
+    "cache-control": "max-age=31536000, immutable",
+  });
   expect(await (await app.request(`/app/${script}`)).text()).toBe("plain");
   expect((await app.request("/app/_expo/static/js/web/gone.js")).status).toBe(404);
 

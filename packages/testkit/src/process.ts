@@ -7,7 +7,10 @@ import type { Deployment } from "./people";
 
 type Environment = Record<string, string>;
 
-export const cli: string[] = [process.execPath, fileURLToPath(new URL("../../../apps/cli/src/main.ts", import.meta.url))];
+export const cli: string[] = [
+  process.execPath,
+  fileURLToPath(new URL("../../../apps/cli/src/main.ts", import.meta.url)),
+];
 
 export interface ServerProcess extends Deployment, AsyncDisposable {
   pid: number;

@@ -37,6 +37,15 @@ export function webAppRoutes(publicUrl: string, root: string = builtApp): Hono {
       response.headers.set("cache-control", hashedName.test(c.req.path) ? "max-age=31536000, immutable" : "no-cache");
       return response;
     })
+    .get("/app/worker.js", () => {
+      // A service worker fetches under the policy of its own response.
+      const headers = {
+        "cache-control": "no-cache",
+        "content-security-policy": contentPolicy({ "connect-src": "'self'" }),
+      };
+      const worker = Bun.file(`${root}/worker.js`);
+      return worker.size > 0 ? new Response(worker, { headers }) : new Response(null, { status: 404 });
+    })
     .get("/app/*", (c) => {
       const page = `${root}/index.html`;
       if (!existsSync(page)) return c.text("The web app is not built. Start the server with `npm run serve`.", 503);
