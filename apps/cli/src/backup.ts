@@ -47,8 +47,8 @@ async function copyStored(from: Storage, to: Storage, done: Set<string> = new Se
 }
 
 async function copyKeysAndMail(from: string, to: string): Promise<void> {
-  for (const name of new Bun.Glob("{*.key,mail/*.eml}").scanSync(from)) {
-    await cp(join(from, name), join(to, name));
+  for (const name of readdirSync(from).filter((each) => each.endsWith(".key") || each === "mail")) {
+    await cp(join(from, name), join(to, name), { recursive: true });
   }
 }
 

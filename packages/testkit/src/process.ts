@@ -30,7 +30,11 @@ const spawnCli = (command: string[], environment: Environment) =>
 
 export async function runCli(args: string[], environment: Environment, command: string[] = cli) {
   const child = spawnCli([...command, ...args], environment);
-  const [stdout, stderr, code] = await Promise.all([child.stdout.text(), child.stderr.text(), child.exited]);
+  const [stdout, stderr, code] = await Promise.all([
+    new Response(child.stdout).text(),
+    new Response(child.stderr).text(),
+    child.exited,
+  ]);
   return { stdout, stderr, code };
 }
 
