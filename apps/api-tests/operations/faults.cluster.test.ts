@@ -7,6 +7,7 @@ import { Caller } from "@partners/testkit/caller";
 import { say, teamChat } from "@partners/testkit/chats";
 import { upload } from "@partners/testkit/files";
 import { mailTo } from "@partners/testkit/mail";
+import { enter } from "@partners/testkit/meetings";
 import { cli, freePort, launch, scratchFolder, sharedDatabase } from "@partners/testkit/process";
 import { expectNothingLostOrDoubled, keepSending } from "./load";
 
@@ -95,4 +96,19 @@ test("a socket that stops reading is dropped, and the others go on", async () =>
   expect(sent).toBeLessThan(2000);
   expect((await say(socket, channel, "still here")).seq).toBe(sent + 1);
   stalled.destroy();
+});
+
+test("SIGKILL of the media process under load costs no seat and no message, and the room comes back", async () => {
+  using folder = scratchFolder();
+  await using server = await launch(["serve"], { DATA_DIR: folder.path, RATE_LIMITS: "off" });
+  const chat = await teamChat(server);
+  const senders = underLoad(chat);
+  const { id } = await chat.ann.post(`/teams/${chat.team.id}/meetings`);
+  const sockets = [await enter(chat.ann, id), await enter(chat.bob, id)];
+  process.kill(parseInt(await Bun.$`pgrep -P ${server.pid} -f worker`.text()), "SIGKILL");
+
+  for (const socket of sockets) await socket.next("media.signal", ({ signal }) => signal.kind === "welcome");
+  await allSendMore(senders);
+  await expectNothingLostOrDoubled(chat.ann, chat.channel, senders);
+  expect((await chat.ann.get(`/meetings/${id}`)).room.seats).toHaveLength(2);
 });

@@ -16,7 +16,7 @@ export async function startSeaweed() {
   const options = [
     ..."server -s3 -s3.config=s3.json -dir=. -ip=127.0.0.1 -ip.bind=127.0.0.1".split(" "),
     ..."-master.volumeSizeLimitMB=64 -volume.max=30 -master.telemetry=false -s3.port.iceberg=0".split(" "),
-    ...Object.entries(ports).map(([name, port]) => `-${name}=${port}`),
+    ...Object.entries<string>(ports).map(([name, port]) => `-${name}=${port}`),
   ];
   const weed = Bun.spawn([findProgram("seaweedfs"), ...options], {
     cwd: folder.path,

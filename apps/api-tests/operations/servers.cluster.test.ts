@@ -2,6 +2,7 @@ import { afterAll, expect, test } from "bun:test";
 import { Caller } from "@partners/testkit/caller";
 import { say, sendFrame, teamChat } from "@partners/testkit/chats";
 import { allMailTo, eventually, mailTo } from "@partners/testkit/mail";
+import { anyStroke, enter, teamOf } from "@partners/testkit/meetings";
 import { signUp } from "@partners/testkit/people";
 import { launch, sharedDatabase } from "@partners/testkit/process";
 import postgres from "postgres";
@@ -97,4 +98,38 @@ test("each job runs on one server", async () => {
     async () => (await sql`select from graphile_worker.jobs where run_at <= now()`).length === 0,
   );
   for (const address of addresses) expect(await allMailTo(folder, address)).toHaveLength(1);
+});
+
+test("sixteen video seats and one share hold across servers, also after the relay has dropped", async () => {
+  const { team, people } = await teamOf(a, ...Array.from({ length: 18 }, (_, index) => `Person ${index}`));
+  const { id } = await people[0].post(`/teams/${team.id}/meetings`);
+  await cutRelay(await people[0].connect());
+  const callers = people.map((person, index) => (index % 2 ? onB(person) : person));
+  const seats = await Promise.all(callers.map((caller) => caller.post(`/meetings/${id}/join`)));
+  expect(seats.filter(({ video }) => video)).toHaveLength(16);
+
+  const sockets = [await enter(people[0], id, a.url), await enter(people[1], id, b.url)];
+  for (const socket of sockets) socket.send({ type: "share.request", meetingId: id });
+  const grants = await Promise.all(sockets.map((socket) => socket.next("share.granted")));
+  expect(grants[0]).toEqual(grants[1]);
+  const loser = sockets[grants[0].cardId === people[0].card.id ? 1 : 0];
+  expect(await loser.next("share.refused")).toMatchObject({ meetingId: id });
+
+  const stroke = anyStroke();
+  sockets[1].send({ type: "whiteboard.stroke", meetingId: id, stroke });
+  expect((await sockets[0].next("stroke")).stroke.id).toBe(stroke.id);
+});
+
+test("a meeting moves to another server when its own is killed", async () => {
+  const doomed = await start({ RATE_LIMITS: "off" });
+  const { team, people } = await teamOf(a, "Ann", "Bob");
+  const { id } = await people[0].post(`/teams/${team.id}/meetings`);
+  await enter(people[0], id, doomed.url);
+  const bob = await enter(people[1], id, b.url);
+  await doomed.signal("SIGKILL");
+
+  await bob.closed;
+  const again = await people[1].connect(b.url);
+  again.send({ type: "media.open", meetingId: id, roomToken: bob.roomToken });
+  expect(await again.next("media.signal", ({ signal }) => signal.kind === "welcome")).toMatchObject({ meetingId: id });
 });
