@@ -28,6 +28,7 @@ export async function gather(server: Server, count: number, details: object = {}
 /** Keeps the page's connections within reach, and its camera small enough for several browsers on two cores. */
 export const watchMedia = (context: BrowserContext) =>
   context.addInitScript(() => {
+    if (!isSecureContext) return;
     globalThis.connections = [];
     globalThis.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(configuration?: RTCConfiguration) {
