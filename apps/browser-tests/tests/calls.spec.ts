@@ -121,10 +121,7 @@ test("a minimised call keeps its sound, asks before another meeting, and moves t
   await checkScreen(omar, "floating");
 
   await people[0].post(`/teams/${team.id}/meetings`, { title: "Another matter" });
-  await omar
-    .getByRole("button", { name: /^Join.*Another matter/ })
-    .first()
-    .click();
+  await button(omar, "Join Another matter").click();
   await expect(visibleText(omar, "You are in another meeting")).toBeVisible();
   await button(omar, "Stay where I am").click();
   await button(omar, "Return to the meeting at Harbor Foods").click();

@@ -1,46 +1,7 @@
 import { readFile } from "node:fs/promises";
-import type { Page } from "@playwright/test";
 import { gather, laptop, test } from "../support/calls";
 import { button, checkScreen, expect, visibleText } from "../support/fixtures";
-
-const paper = (page: Page) => page.getByRole("img", { name: "Whiteboard" });
-const strokes = (page: Page) => paper(page).locator("path");
-
-async function openBoard(page: Page) {
-  await button(page, "Turn camera off").click();
-  await button(page, "Whiteboard").click();
-  await expect(paper(page)).toBeVisible();
-}
-
-/** Points are in the board's own 1600 by 1200. The pen stays down until `page.mouse.up()`. */
-async function trace(page: Page, points: number[][]) {
-  const box = await paper(page).boundingBox();
-  for (const [index, [x, y]] of points.entries()) {
-    await page.mouse.move(box.x + (x * box.width) / 1600, box.y + (y * box.height) / 1200);
-    if (index === 0) await page.mouse.down();
-  }
-}
-
-async function draw(page: Page, ...points: number[][]) {
-  await trace(page, points);
-  await page.mouse.up();
-}
-
-/** Draws through a socket, and returns once all is stored. */
-async function scribble(socket, meetingId: string, count: number) {
-  for (let index = 0; index < count; index++) {
-    const points = Array.from({ length: 30 }, (_, step) => [
-      ((index * 37) % 1400) + step * 6,
-      ((index * 53) % 1100) + Math.round(40 + 30 * Math.sin(step / 3)),
-    ]);
-    socket.send({
-      type: "whiteboard.stroke",
-      meetingId,
-      stroke: { id: crypto.randomUUID(), points, color: "#1264a3", width: 4 },
-    });
-    await socket.next("whiteboard.settled");
-  }
-}
+import { draw, openBoard, paper, scribble, strokes, trace } from "../support/whiteboard";
 
 test("check 10: a stroke appears on the other device while it is drawn, and the picture is the same on a small phone", async ({
   server,

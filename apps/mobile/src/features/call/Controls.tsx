@@ -69,16 +69,16 @@ export function DevicesButton({ local, large }: Props): ReactElement | null {
   const { sensors, speakers, chosen, camera } = useStore(local.state);
   const [open, setOpen] = useState(false);
   const devices = [...speakers, ...sensors];
-  if (devices.length === 0) return null;
+  // A phone lists its speakers only during a call, and its cameras have the flip button.
+  if (devices.every(({ kind }) => kind === "camera")) return null;
+  const show = (): Promise<void> => {
+    setOpen(true);
+    return local.listDevices();
+  };
   const inUse = { ...chosen, camera: camera.stream ? cameraOf(camera.stream).id : chosen.camera };
   return (
     <>
-      <IconButton
-        {...(large ? CONTROL : IN_HEADER)}
-        icon="volume-2"
-        label="Sound and camera"
-        onPress={() => setOpen(true)}
-      />
+      <IconButton {...(large ? CONTROL : IN_HEADER)} icon="volume-2" label="Sound and camera" onPress={show} />
       <Sheet visible={open} title="Sound and camera" onClose={() => setOpen(false)}>
         {sections.map(({ kind, title }) => {
           const choices = devices.filter((device) => device.kind === kind);

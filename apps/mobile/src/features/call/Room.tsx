@@ -1,6 +1,6 @@
 import type { Focus } from "@partners/client/call/layout";
 import { useFocusEffect } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppNavigation } from "../../navigation";
@@ -9,7 +9,7 @@ import { space, themedStyles } from "../../theme";
 import { HeaderBar, IconButton, Row, Text } from "../../ui";
 import { CONTROL, DevicesButton, FlipButton, SensorButton, ShareButton } from "./Controls";
 import { currentCallOf } from "./current";
-import { useRoster } from "./hooks";
+import { useMedia, useRoster } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
 import { Notices } from "./Notices";
 import { PeopleButton } from "./People";
@@ -48,6 +48,10 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
   const hosting = meeting?.hostCardId === call.cardId;
   const hasVideo = room.seats.find((seat) => seat.cardId === call.cardId)?.video ?? true;
   const boardOpen = focus?.kind === "board";
+  // On iOS a stroke to the right would be taken for a swipe back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !boardOpen }), [navigation, boardOpen]);
+  const connecting = useMedia(call, ({ status }) => status === "connecting");
+  const progress = connecting ? "Connecting…" : room.seats.length < 2 && "Waiting for others";
   const toggleBoard = (): void => {
     call.state.setState({ drawerId: null });
     setFocus(boardOpen ? null : { kind: "board" });
@@ -65,7 +69,7 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
             {meeting?.title ?? "Meeting"}
           </Text>
           <Text variant="meta" color="onHeaderMuted" numberOfLines={1}>
-            {company.name}
+            {progress ? `${progress} · ${company.name}` : company.name}
           </Text>
         </View>
         <FlipButton local={call.local} />

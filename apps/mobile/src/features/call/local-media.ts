@@ -64,6 +64,10 @@ export class LocalMedia {
     if (next) this.choose(next);
   }
 
+  async listDevices(): Promise<void> {
+    this.state.setState({ sensors: await listSensors() });
+  }
+
   readonly setSpeakers = (speakers: Device[]): void => this.state.setState({ speakers });
 
   private needs(sensor: Sensor): boolean {
@@ -83,7 +87,7 @@ export class LocalMedia {
     if (!this.needs(sensor)) return release(stream);
     onEnded(stream, () => this.state.getState()[sensor].stream === stream && this.lose(sensor, "unavailable"));
     this.update(sensor, { stream, problem: null });
-    this.state.setState({ sensors: await listSensors() });
+    await this.listDevices();
   }
 
   /** The choice goes too, so that the next try takes whatever device is left. */

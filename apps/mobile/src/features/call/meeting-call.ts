@@ -9,7 +9,8 @@ import NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Stream, type Track, webrtc } from "../../platform/call/webrtc";
-import type { Session } from "../../session";
+import { refetch, type Session } from "../../session";
+import { boardKey } from "../whiteboard/queries";
 import { currentCallOf } from "./current";
 import { type LocalMedia, type LocalState, sensors } from "./local-media";
 import { ScreenShare } from "./screen-share";
@@ -147,6 +148,8 @@ export class MeetingCall {
     this.board.pause();
     try {
       this.seat(await admit(this.session, this.meetingId));
+      // Nobody without a seat is told of strokes.
+      void refetch(this.session.queryClient, { queryKey: boardKey(this.companyId, this.meetingId) });
     } catch (error) {
       if (error instanceof Refusal) this.end(error.code === "meeting_ended" ? "ended" : "timed_out");
       else this.session.socket.drop();
