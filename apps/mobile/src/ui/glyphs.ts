@@ -74,6 +74,8 @@ import Volume2 from "lucide-react-native/icons/volume-2";
 import WifiLow from "lucide-react-native/icons/wifi-low";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
 
 /** Lucide icons under their own names, imported singly: the whole set weighs megabytes. */
 export const glyphs = {
@@ -153,4 +155,6 @@ export const glyphs = {
   "wifi-low": WifiLow,
   "wifi-off": WifiOff,
   x: X,
+  "zoom-in": ZoomIn,
+  "zoom-out": ZoomOut,
 };

@@ -1,3 +1,5 @@
-import type { Session } from "../../session";
+import { accountKey, refetch, type Session } from "../../session";
 
-export function attachAccount(_session: Session): void {}
+export function attachAccount({ socket, queryClient }: Session): void {
+  socket.on("account.changed", () => void refetch(queryClient, { queryKey: accountKey("sign-in") }));
+}

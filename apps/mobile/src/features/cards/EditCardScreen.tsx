@@ -1,6 +1,28 @@
 import type { ReactElement } from "react";
-import { Screen } from "../../ui";
+import { useAppNavigation } from "../../navigation";
+import { patchCompany, useCompany, useSession } from "../../session";
+import { useDialogs } from "../../ui";
+import { VerifyOffer } from "../account/VerifyOffer";
+import { CardForm } from "./CardForm";
 
 export function EditCardScreen(): ReactElement {
-  return <Screen title="EditCard">{null}</Screen>;
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { toast } = useDialogs();
+  const { id, name, card } = useCompany();
+  return (
+    <CardForm
+      companyId={id}
+      companyName={name}
+      card={card}
+      staff={card.staff}
+      onSaved={(saved) => {
+        patchCompany(session, id, { card: saved });
+        toast(`Your card at ${name} is saved`);
+        navigation.goBack();
+      }}
+    >
+      {card.email ? <VerifyOffer email={card.email} benefit="to get meeting invitations by mail" /> : null}
+    </CardForm>
+  );
 }

@@ -10,16 +10,16 @@ export const cardRoutes: Routes<CardParams> = {
   CardSetup: {
     path: "setup/:companyId",
     access: "account",
-    screen: lazy(async () => (await import("./CardSetupScreen")).CardSetupScreen),
+    screen: lazy(async () => (await import("./screens")).CardSetupScreen),
   },
   EditCard: {
     path: "c/:companyId/card",
     access: "member",
-    screen: lazy(async () => (await import("./EditCardScreen")).EditCardScreen),
+    screen: lazy(async () => (await import("./screens")).EditCardScreen),
   },
   MyCards: {
     path: "cards",
     access: "account",
-    screen: lazy(async () => (await import("./MyCardsScreen")).MyCardsScreen),
+    screen: lazy(async () => (await import("./screens")).MyCardsScreen),
   },
 };

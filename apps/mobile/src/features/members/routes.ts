@@ -9,6 +9,6 @@ export const memberRoutes: Routes<MemberParams> = {
     path: "c/:companyId/members/:cardId",
     access: "member",
     under: "members",
-    screen: lazy(async () => (await import("./MemberScreen")).MemberScreen),
+    screen: lazy(async () => (await import("../cards/screens")).MemberScreen),
   },
 };

@@ -1,0 +1,88 @@
+import { FlashList } from "@shopify/flash-list";
+import { countries, getEmojiFlag } from "countries-list";
+import { type CountryCode, getCountries, getCountryCallingCode } from "libphonenumber-js/min";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { size, space, themedStyles } from "../../theme";
+import { EmptyState, Icon, ListRow, matches, SearchField, Sheet, Text, Touchable } from "../../ui";
+
+const describe = (code: CountryCode) => ({
+  code,
+  name: countries[code].name,
+  flag: getEmojiFlag(code),
+  prefix: `+${getCountryCallingCode(code)}`,
+});
+
+interface Props {
+  value: CountryCode;
+  onChange: (country: CountryCode) => void;
+}
+
+/** Sits inside the phone field, before the number. */
+export function CountryPicker({ value, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const { name, flag, prefix } = describe(value);
+  return (
+    <>
+      <Touchable aria-label={`Country: ${name}, ${prefix}`} onPress={() => setOpen(true)} style={styles.button}>
+        <Text variant="row">{`${flag} ${prefix}`}</Text>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      <Sheet visible={open} layout="fill" title="Country" onClose={() => setOpen(false)}>
+        <CountryList
+          value={value}
+          onChange={(country) => {
+            setOpen(false);
+            onChange(country);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function CountryList({ value, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const [search, setSearch] = useState("");
+  const all = getCountries()
+    .map(describe)
+    .sort((a, b) => a.name.localeCompare(b.name));
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Search countries" value={search} onChangeText={setSearch} />
+      </View>
+      <FlashList
+        data={all.filter(({ name, prefix }) => matches(search, name, prefix))}
+        keyExtractor={({ code }) => code}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<EmptyState icon="search" message="No country matches." />}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            leading={<Text variant="header">{item.flag}</Text>}
+            tag={item.code === value && <Icon name="check" size={18} color="accentText" />}
+            trailing={<Text color="muted">{item.prefix}</Text>}
+            onPress={() => onChange(item.code)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));
