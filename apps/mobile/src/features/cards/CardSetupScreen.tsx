@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useAppNavigation, useOpen } from "../../navigation";
-import { notifications } from "../../platform/notifications";
-import { cachedCompanies, reloadCompanies, useSession } from "../../session";
+import { reloadCompanies, useSession } from "../../session";
 import { EmptyState, Loading, QueryView, Screen } from "../../ui";
 import { refreshInvitations, useInvitations } from "../invitations/queries";
 import { CardForm } from "./CardForm";
@@ -20,7 +19,6 @@ export function CardSetupScreen({ companyId }: { companyId: string }): ReactElem
     void refreshInvitations(session);
     await reloadCompanies(session);
     open({ name: "Workspace", params: { companyId } });
-    if (cachedCompanies(session).length === 1) notifications.ask().catch(console.warn);
   }
 
   if (invitation) {

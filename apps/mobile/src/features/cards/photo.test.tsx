@@ -54,7 +54,7 @@ test("a denied camera leaves the gallery usable, and a HEIC photo is sent as an 
     }),
   );
   await launchSignedIn();
-  act(() => void tapLink("partners://c/alder/card"));
+  await act(async () => tapLink("partners://c/alder/card"));
 
   await press("Take photo");
   await screen.findByText(/The camera is not allowed/);
