@@ -24,16 +24,25 @@ async function choosePhoto(page, name, buffer) {
 
 /** Red on the left and blue on the right, twice as wide as high. */
 const redAndBlue = () =>
-  sharp({ create: { width: 400, height: 400, channels: 3, background: "red" } }).extend({ right: 400, background: "blue" });
+  sharp({ create: { width: 400, height: 400, channels: 3, background: "red" } }).extend({
+    right: 400,
+    background: "blue",
+  });
 
 async function photoAt(url) {
   const image = sharp(await (await fetch(url)).arrayBuffer());
   const pixels = await image.clone().removeAlpha().raw().toBuffer();
   const colourAt = (x, y) => (pixels[(y * 512 + x) * 3] > 128 ? "red" : "blue");
-  return { ...(await image.metadata()), corners: [colourAt(9, 9), colourAt(500, 9), colourAt(9, 500), colourAt(500, 500)] };
+  return {
+    ...(await image.metadata()),
+    corners: [colourAt(9, 9), colourAt(500, 9), colourAt(9, 500), colourAt(500, 500)],
+  };
 }
 
-test("check 5: the e-mail 'abc@' blocks saving, with an inline error; phone numbers are typed as people write them", async ({ server, openApp }) => {
+test("check 5: the e-mail 'abc@' blocks saving, with an inline error; phone numbers are typed as people write them", async ({
+  server,
+  openApp,
+}) => {
   const { host, mei } = await alderFoods(server);
   const page = await openApp(mei, `c/${host.id}/card`);
   await field(page, "E-mail").fill("abc@");
@@ -62,7 +71,11 @@ test("check 5: the e-mail 'abc@' blocks saving, with an inline error; phone numb
 
 test("a rotated photo with GPS tags ends upright and bare, and the crop can be moved", async ({ server, openApp }) => {
   const { host, mei } = await alderFoods(server);
-  const portrait = await redAndBlue().withMetadata({ orientation: 6 }).withExifMerge({ IFD3: { GPSLatitude: "25/1 2/1 0/1" } }).jpeg().toBuffer();
+  const portrait = await redAndBlue()
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitude: "25/1 2/1 0/1" } })
+    .jpeg()
+    .toBuffer();
   const page = await openApp(mei, `c/${host.id}/card`);
   await choosePhoto(page, "notes.jpg", Buffer.from("not a picture"));
   await expect(page.getByRole("alert")).toContainText("could not be opened", { timeout: 30_000 });
@@ -101,8 +114,15 @@ test("a HEIC photo is converted, and another member sees it and the new name liv
   await expect(button(watching, /Mei Lin-Weiß/).locator("img")).toHaveAttribute("src", photoUrl);
 });
 
-test("only the ticked fields are copied from another card, and the photo gets its own address", async ({ server, openApp }) => {
-  const { host, mei } = await alderFoods(server, { title: "Account manager", email: "mei@supplier.example", phone: "+886912345678" });
+test("only the ticked fields are copied from another card, and the photo gets its own address", async ({
+  server,
+  openApp,
+}) => {
+  const { host, mei } = await alderFoods(server, {
+    title: "Account manager",
+    email: "mei@supplier.example",
+    phone: "+886912345678",
+  });
   const source = await mei.put(`/companies/${host.id}/card/photo`, await redAndBlue().png().toBuffer());
   const birch = await createCompany(server, "Birch Retail");
   await birch.admit(mei, [await birch.team("Spring launch")], { displayName: "M. Lin", title: "Sales director" });
@@ -118,11 +138,20 @@ test("only the ticked fields are copied from another card, and the photo gets it
   await button(page, "Copy").click();
   await save(page);
   const copy = await cardAt(mei, birch);
-  expect(copy).toMatchObject({ displayName: "Mei Lin", title: "Sales director", email: null, phone: "+886912345678", photoUrl: expect.any(String) });
+  expect(copy).toMatchObject({
+    displayName: "Mei Lin",
+    title: "Sales director",
+    email: null,
+    phone: "+886912345678",
+    photoUrl: expect.any(String),
+  });
   expect(copy.photoUrl).not.toBe(source.photoUrl);
 });
 
-test("Members is grouped, searchable and live, hides other teams, and a card starts a chat", async ({ server, openApp }) => {
+test("Members is grouped, searchable and live, hides other teams, and a card starts a chat", async ({
+  server,
+  openApp,
+}) => {
   const { host, team, mei } = await alderFoods(server, { title: "Account manager" });
   const [launch, rivals] = [await host.team("Spring launch"), await host.team("Rivals")];
   await host.member("Rival Supplier", [rivals]);
@@ -141,7 +170,9 @@ test("Members is grouped, searchable and live, hides other teams, and a card sta
 
   await page.getByRole("searchbox", { name: "Search members" }).fill("jorg");
   await expect(button(page, /Mei Lin.*You/)).toHaveCount(0);
-  await button(page, /Jörg Weiß.*Staff/).first().click();
+  await button(page, /Jörg Weiß.*Staff/)
+    .first()
+    .click();
   await expect(page.getByRole("link", { name: "Write to joerg@alder.example" })).toBeVisible();
   await expect(page.getByRole("link", { name: "Call +49 30 123456" })).toBeVisible();
   await checkScreen(page, "member");

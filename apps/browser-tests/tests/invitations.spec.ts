@@ -25,7 +25,10 @@ async function fillCredentials(page, email, password) {
 
 const statusOf = async (host, { id }) => (await host.get(`/host/invitations/${id}`)).status;
 
-test("check 2: a code and Accept lead to card setup, and after saving the company is listed", async ({ server, openApp }) => {
+test("check 2: a code and Accept lead to card setup, and after saving the company is listed", async ({
+  server,
+  openApp,
+}) => {
   const { invitation } = await inviting(server, { note: "Welcome, Mei. The spring drawings are in Posts." });
   const page = await openApp(await signUp(server), "", {
     permissions: ["clipboard-read", "clipboard-write"],
@@ -61,7 +64,10 @@ test("check 2: a code and Accept lead to card setup, and after saving the compan
   await expect(page.getByRole("region", { name: "Invitations" })).toBeHidden();
 });
 
-test("check 3: an expired code shows 'Invitation expired', Accept is disabled, and a new one can be asked for", async ({ server, openApp }) => {
+test("check 3: an expired code shows 'Invitation expired', Accept is disabled, and a new one can be asked for", async ({
+  server,
+  openApp,
+}) => {
   const { host, invitation } = await inviting(server);
   await server.advance(15 * DAY);
   const page = await openApp(await signUp(server));
@@ -78,7 +84,10 @@ test("check 3: an expired code shows 'Invitation expired', Accept is disabled, a
   await expect(page.getByRole("region", { name: "Invitations" })).toBeHidden();
 });
 
-test("an invitation that expires between opening and Accept says so, and offers a new one", async ({ server, openApp }) => {
+test("an invitation that expires between opening and Accept says so, and offers a new one", async ({
+  server,
+  openApp,
+}) => {
   const { invitation } = await inviting(server, { expiresAt: new Date(server.now().getTime() + 300_000) });
   const page = await openApp(await signUp(server), `i/${invitation.code}`);
   await page.route("**/accept", async (route) => {
@@ -105,7 +114,10 @@ test("a link survives sign-up and a restart midway, and nothing is accepted unas
   expect(await statusOf(host, invitation)).toBe("pending");
 });
 
-test("an unknown code and a failed network get different messages, and offline Accept is disabled", async ({ server, openApp }) => {
+test("an unknown code and a failed network get different messages, and offline Accept is disabled", async ({
+  server,
+  openApp,
+}) => {
   const { invitation } = await inviting(server);
   const page = await openApp(await signUp(server));
   await enterCode(page, "AAAAAAAA");
@@ -123,9 +135,15 @@ test("an unknown code and a failed network get different messages, and offline A
   await expect(button(page, "Accept")).toBeEnabled();
 });
 
-test("its recipient verifies the address and may then accept; later invitations arrive live and can be declined", async ({ server, openApp }) => {
+test("its recipient verifies the address and may then accept; later invitations arrive live and can be declined", async ({
+  server,
+  openApp,
+}) => {
   const person = await signUp(server, `mei.${Date.now()}@people.example`);
-  const { host, teams, invitation } = await inviting(server, { email: `${person.email.toUpperCase()} `, recipientOnly: true });
+  const { host, teams, invitation } = await inviting(server, {
+    email: `${person.email.toUpperCase()} `,
+    recipientOnly: true,
+  });
   const page = await openApp(person, `i/${invitation.code}`);
   await expect(visibleText(page, "Only its recipient can accept")).toBeVisible();
   await expect(button(page, "Accept")).toBeDisabled();

@@ -4,7 +4,21 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSession } from "../../session";
 import { space } from "../../theme";
-import { Button, Capsule, EmptyState, FormError, FormField, ListRow, QueryView, Screen, Sheet, Stack, Text, useDialogs, useSchemaForm } from "../../ui";
+import {
+  Button,
+  Capsule,
+  EmptyState,
+  FormError,
+  FormField,
+  ListRow,
+  QueryView,
+  Screen,
+  Sheet,
+  Stack,
+  Text,
+  useDialogs,
+  useSchemaForm,
+} from "../../ui";
 import { emailField, knownPasswordField } from "./fields";
 import { changeAccount, sendVerification, useAccount } from "./queries";
 
@@ -34,10 +48,18 @@ function Addresses({ account }: { account: Account }): ReactElement {
     const report = (work: Promise<void>, done: string): Promise<void> => work.then(() => done, messageOf).then(toast);
     const send = (): Promise<void> => report(sendVerification(session, email), `Link sent to ${email}`);
     const remove = (): Promise<void> =>
-      report(changeAccount(session, session.api.account.addresses.remove.$post({ json: { email } })), `Removed ${email}`);
+      report(
+        changeAccount(session, session.api.account.addresses.remove.$post({ json: { email } })),
+        `Removed ${email}`,
+      );
     choose(email, [
-      !verified && { icon: "mail", label: linkSent ? "Send the link again" : "Send a verification link", onPress: send },
-      verified && further && { icon: "key-round", label: "Sign in with this address", onPress: () => setNextSignIn(email) },
+      !verified && {
+        icon: "mail",
+        label: linkSent ? "Send the link again" : "Send a verification link",
+        onPress: send,
+      },
+      verified &&
+        further && { icon: "key-round", label: "Sign in with this address", onPress: () => setNextSignIn(email) },
       further && { icon: "trash", label: "Remove", danger: true, onPress: remove },
     ]);
   }
@@ -58,7 +80,10 @@ function Addresses({ account }: { account: Account }): ReactElement {
             subtitle={email === account.email && "You sign in with it"}
             chevron={!settled}
             trailing={
-              <Capsule tone={verified ? "success" : "warning"} label={verified ? "Verified" : linkSent ? "Link sent" : "Not verified"} />
+              <Capsule
+                tone={verified ? "success" : "warning"}
+                label={verified ? "Verified" : linkSent ? "Link sent" : "Not verified"}
+              />
             }
             onPress={settled ? undefined : () => offer(address)}
           />
@@ -90,14 +115,25 @@ function AddAddress(): ReactElement {
 
 function SignInAddressSheet({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
   const session = useSession();
-  const { control, submit, busy } = useSchemaForm(SignInAddressInput.pick({ password: true }), { password: "" }, async ({ password }) => {
-    await changeAccount(session, session.api.account.email.$put({ json: { email, password } }));
-    onClose();
-  });
+  const { control, submit, busy } = useSchemaForm(
+    SignInAddressInput.pick({ password: true }),
+    { password: "" },
+    async ({ password }) => {
+      await changeAccount(session, session.api.account.email.$put({ json: { email, password } }));
+      onClose();
+    },
+  );
   return (
     <Sheet visible layout="form" title="Change your sign-in address" onClose={onClose}>
       <Text color="secondary">You will sign in with {email}, and password resets will go there.</Text>
-      <FormField {...knownPasswordField} autoFocus control={control} name="password" label="Password" onSubmitEditing={submit} />
+      <FormField
+        {...knownPasswordField}
+        autoFocus
+        control={control}
+        name="password"
+        label="Password"
+        onSubmitEditing={submit}
+      />
       <FormError control={control} />
       <Button label="Change address" busy={busy} onPress={submit} />
     </Sheet>

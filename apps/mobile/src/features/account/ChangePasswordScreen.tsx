@@ -10,11 +10,15 @@ export function ChangePasswordScreen(): ReactElement {
   const { api } = useSession();
   const navigation = useAppNavigation();
   const { toast } = useDialogs();
-  const { control, submit, busy } = useSchemaForm(PasswordChangeInput, { password: "", newPassword: "" }, async (json) => {
-    await unwrap(api.account.password.$put({ json }));
-    toast("Your password is changed");
-    navigation.goBack();
-  });
+  const { control, submit, busy } = useSchemaForm(
+    PasswordChangeInput,
+    { password: "", newPassword: "" },
+    async (json) => {
+      await unwrap(api.account.password.$put({ json }));
+      toast("Your password is changed");
+      navigation.goBack();
+    },
+  );
   return (
     <Screen layout="form" title="Change password">
       <Text color="secondary">Your other devices will be signed out.</Text>

@@ -6,7 +6,18 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { accountKey, useSession } from "../../session";
 import { space } from "../../theme";
-import { Button, Capsule, formatDay, formatDayAndTime, ListRow, QueryView, Screen, Stack, Text, useDialogs } from "../../ui";
+import {
+  Button,
+  Capsule,
+  formatDay,
+  formatDayAndTime,
+  ListRow,
+  QueryView,
+  Screen,
+  Stack,
+  Text,
+  useDialogs,
+} from "../../ui";
 
 const nameOf = (device: Device): string => device.name || "Unnamed device";
 
@@ -46,12 +57,22 @@ export function DevicesScreen(): ReactElement {
                 key={device.id}
                 icon="smartphone"
                 title={nameOf(device)}
-                subtitle={device.current ? `Signed in: ${formatDay(device.signedInAt)}` : `Last active: ${formatDayAndTime(device.lastActiveAt)}`}
+                subtitle={
+                  device.current
+                    ? `Signed in: ${formatDay(device.signedInAt)}`
+                    : `Last active: ${formatDayAndTime(device.lastActiveAt)}`
+                }
                 trailing={
                   device.current ? (
                     <Capsule tone="success" label="This device" />
                   ) : (
-                    <Button small kind="dangerLink" label="Sign out" accessibilityLabel={`Sign out ${nameOf(device)}`} onPress={() => signOut(device)} />
+                    <Button
+                      small
+                      kind="dangerLink"
+                      label="Sign out"
+                      accessibilityLabel={`Sign out ${nameOf(device)}`}
+                      onPress={() => signOut(device)}
+                    />
                   )
                 }
               />

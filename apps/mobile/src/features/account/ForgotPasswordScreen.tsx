@@ -25,7 +25,9 @@ export function ForgotPasswordScreen(): ReactElement {
         />
       ) : (
         <>
-          <Text color="secondary">Enter the address that you sign in with, and get a link to choose a new password.</Text>
+          <Text color="secondary">
+            Enter the address that you sign in with, and get a link to choose a new password.
+          </Text>
           <FormField {...emailField} control={control} name="email" label="E-mail" onSubmitEditing={submit} />
           <FormError control={control} />
           <Button label="Send link" busy={busy} onPress={submit} />

@@ -13,23 +13,32 @@ export function ResetPasswordScreen({ token }: { token: string }): ReactElement 
   const open = useOpen();
   const { toast } = useDialogs();
   const [spent, setSpent] = useState(false);
-  const { control, submit, busy } = useSchemaForm(PasswordResetInput.omit({ token: true }), { newPassword: "" }, async ({ newPassword }) => {
-    try {
-      await unwrap(accounts.api.auth.reset.$post({ json: { token, newPassword } }));
-    } catch (error) {
-      if (error instanceof Refusal && error.code === "link_unusable") return setSpent(true);
-      throw error;
-    }
-    toast("Your password is changed. Sign in with the new one.");
-    navigation.popToTop();
-  });
+  const { control, submit, busy } = useSchemaForm(
+    PasswordResetInput.omit({ token: true }),
+    { newPassword: "" },
+    async ({ newPassword }) => {
+      try {
+        await unwrap(accounts.api.auth.reset.$post({ json: { token, newPassword } }));
+      } catch (error) {
+        if (error instanceof Refusal && error.code === "link_unusable") return setSpent(true);
+        throw error;
+      }
+      toast("Your password is changed. Sign in with the new one.");
+      navigation.popToTop();
+    },
+  );
   return (
     <Screen layout="form" title="Choose a new password">
       {spent ? (
         <EmptyState
           icon="clock"
           message="This link has expired or was used."
-          action={{ label: "Get a new link", onPress: () => open({ name: "ForgotPassword", params: undefined }) || toast("Sign out first, then choose Forgot password.") }}
+          action={{
+            label: "Get a new link",
+            onPress: () =>
+              open({ name: "ForgotPassword", params: undefined }) ||
+              toast("Sign out first, then choose Forgot password."),
+          }}
         />
       ) : (
         <>

@@ -33,7 +33,10 @@ export function VerifyOffer({ email, benefit, style }: Props): ReactElement | nu
       icon="mail"
       style={style}
       message={known?.linkSent ? `Open the link mailed to ${address} ${benefit}.` : `Verify ${address} ${benefit}.`}
-      action={{ label: known?.linkSent ? "Resend" : "Send link", onPress: () => send.isPending || send.mutate(address) }}
+      action={{
+        label: known?.linkSent ? "Resend" : "Send link",
+        onPress: () => send.isPending || send.mutate(address),
+      }}
     />
   );
 }

@@ -29,7 +29,13 @@ export function CopyFromCard({ companyId, onCopy }: Props): ReactElement | null 
   const source = typeof step === "object" ? step : null;
   return (
     <>
-      <Button small kind="link" icon="copy" label="Copy from another company card" onPress={() => setStep("choosing")} />
+      <Button
+        small
+        kind="link"
+        icon="copy"
+        label="Copy from another company card"
+        onPress={() => setStep("choosing")}
+      />
       <Sheet
         visible={step !== "closed"}
         title={source ? `Copy from ${source.name}` : "Which card?"}

@@ -22,7 +22,10 @@ export interface CardDraft {
 /** The server's own rules, applied once the phone number has its country code. */
 export const CardDraft = z
   .custom<CardDraft>()
-  .transform(({ country, phone, ...rest }): z.input<typeof CardInput> => ({ ...rest, phone: formatPhone(phone, country) }))
+  .transform(({ country, phone, ...rest }): z.input<typeof CardInput> => ({
+    ...rest,
+    phone: formatPhone(phone, country),
+  }))
   .pipe(CardInput);
 
 export const draftOf = (card?: ProfileCard): CardDraft => ({
@@ -54,5 +57,8 @@ export async function saveCard(
   const saved = await unwrap(card.$put({ param, json }), ProfileCard);
   if (body === undefined) return saved;
   const headers = { "content-type": "application/octet-stream" };
-  return unwrap(body ? card.photo.$put({ param }, { headers, init: { body } }) : card.photo.$delete({ param }), ProfileCard);
+  return unwrap(
+    body ? card.photo.$put({ param }, { headers, init: { body } }) : card.photo.$delete({ param }),
+    ProfileCard,
+  );
 }

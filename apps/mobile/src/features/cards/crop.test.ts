@@ -8,7 +8,9 @@ const gesture = fc.record({ dx: shift, dy: shift, zoom: fc.double({ min: 0.05, m
 test("no gestures take the square outside the picture, or shrink it to nothing", () => {
   const staysInside = fc.property(side, side, fc.array(gesture), (width, height, gestures) => {
     const picture = { width, height };
-    const square = inWholePixels(gestures.reduce((now, next) => adjustSquare(picture, now, next), centredSquare(picture)));
+    const square = inWholePixels(
+      gestures.reduce((now, next) => adjustSquare(picture, now, next), centredSquare(picture)),
+    );
     expect(Math.min(square.x, square.y, square.side - 1)).toBeGreaterThanOrEqual(0);
     expect(square.x + square.side).toBeLessThanOrEqual(width);
     expect(square.y + square.side).toBeLessThanOrEqual(height);

@@ -37,7 +37,11 @@ jest.mock("expo-image-manipulator", () => {
 jest.mock("expo-file-system", () => ({
   ...jest.requireActual("expo-file-system"),
   File: function File(uri) {
-    return { exists: mockFiles.has(uri), delete: () => mockFiles.delete(uri), bytes: async () => Uint8Array.of(255, 216, 255) };
+    return {
+      exists: mockFiles.has(uri),
+      delete: () => mockFiles.delete(uri),
+      bytes: async () => Uint8Array.of(255, 216, 255),
+    };
   },
 }));
 

@@ -48,13 +48,17 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
 
   async function decline(): Promise<void> {
     const message = `${companyName} will be told. To join later you need a new invitation.`;
-    if (await confirm({ title: "Decline this invitation?", message, confirmLabel: "Decline invitation", danger: true })) {
+    if (
+      await confirm({ title: "Decline this invitation?", message, confirmLabel: "Decline invitation", danger: true })
+    ) {
       answer.mutate("decline");
     }
   }
 
   if (status === "accepted" && reason === null && membership !== "none") {
-    return <Button label={membership === "member" ? "Open workspace" : "Finish setup"} onPress={() => proceed(invitation)} />;
+    return (
+      <Button label={membership === "member" ? "Open workspace" : "Finish setup"} onPress={() => proceed(invitation)} />
+    );
   }
   const answerable = standingOf(invitation) === null;
   const explained = !answerable && answer.variables !== "ask-renewal";
@@ -69,7 +73,12 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
       {status === "expired" && invitation.renewalAskedAt ? (
         <Banner tone="success" message={`${companyName} has your request for a new invitation.`} />
       ) : invitation.canAskForRenewal ? (
-        <Button label="Ask for a new invitation" disabled={!online} busy={busyWith === "ask-renewal"} onPress={() => answer.mutate("ask-renewal")} />
+        <Button
+          label="Ask for a new invitation"
+          disabled={!online}
+          busy={busyWith === "ask-renewal"}
+          onPress={() => answer.mutate("ask-renewal")}
+        />
       ) : null}
       {reason === "addressed_to_another" ? (
         <Button kind="secondary" label="Verify another address" onPress={() => navigation.navigate("Addresses")} />
@@ -79,9 +88,21 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
       ) : null}
       <Row gap="md">
         {answerable ? (
-          <Button kind="secondary" label="Decline" disabled={!online || busyWith === "accept"} busy={busyWith === "decline"} onPress={decline} />
+          <Button
+            kind="secondary"
+            label="Decline"
+            disabled={!online || busyWith === "accept"}
+            busy={busyWith === "decline"}
+            onPress={decline}
+          />
         ) : listed ? (
-          <Button kind="secondary" label="Dismiss" disabled={!online} busy={hide.isPending} onPress={() => hide.mutate()} />
+          <Button
+            kind="secondary"
+            label="Dismiss"
+            disabled={!online}
+            busy={hide.isPending}
+            onPress={() => hide.mutate()}
+          />
         ) : null}
         <Button
           kind="success"

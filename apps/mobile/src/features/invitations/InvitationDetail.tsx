@@ -13,7 +13,8 @@ export function InvitationDetail({ invitation }: { invitation: Invitation }): Re
   const { toast } = useDialogs();
   const { code, companyName, inviterName, note, teams, status, reason, accessEndsAt } = invitation;
   const standing = standingOf(invitation);
-  const purpose = invitation.membership === "member" ? "to more teams" : invitation.staff ? "to join as staff" : "to work together";
+  const purpose =
+    invitation.membership === "member" ? "to more teams" : invitation.staff ? "to join as staff" : "to work together";
   return (
     <>
       <Stack gap="sm" style={styles.hero}>
@@ -33,13 +34,20 @@ export function InvitationDetail({ invitation }: { invitation: Invitation }): Re
         </Text>
       ) : null}
       <View style={styles.facts}>
-        {teams.length > 0 ? <Fact label={teams.length === 1 ? "Team" : "Teams"} value={teams.map(({ name }) => name).join(", ")} /> : null}
+        {teams.length > 0 ? (
+          <Fact label={teams.length === 1 ? "Team" : "Teams"} value={teams.map(({ name }) => name).join(", ")} />
+        ) : null}
         {status === "pending" || (status === "expired" && reason === null) ? (
           <Fact label={status === "pending" ? "Expires" : "Expired"} value={formatDayAndTime(invitation.expiresAt)} />
         ) : null}
         {accessEndsAt ? <Fact label="Access ends" value={formatDayAndTime(accessEndsAt)} /> : null}
         <Fact label="Code" value={formatCode(code)}>
-          <IconButton icon="copy" label="Copy code" color="accentText" onPress={() => setStringAsync(code).then(() => toast("Code copied"))} />
+          <IconButton
+            icon="copy"
+            label="Copy code"
+            color="accentText"
+            onPress={() => setStringAsync(code).then(() => toast("Code copied"))}
+          />
         </Fact>
       </View>
       {standing ? null : <Visibility invitation={invitation} />}

@@ -40,8 +40,16 @@ function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement
         title={companyName}
         subtitle={accepted ? "Your card is missing" : `From ${inviterName}`}
         leading={<Avatar name={companyName} url={companyLogoUrl} size={44} />}
-        trailing={accepted ? <Capsule tone="warning" label="Finish setup" /> : <Capsule tone={lapsed ? "neutral" : "success"} label={lapsed ? closed : "Invitation"} />}
-        onPress={() => (accepted ? navigation.navigate("CardSetup", { companyId }) : navigation.navigate("Invitation", { code }))}
+        trailing={
+          accepted ? (
+            <Capsule tone="warning" label="Finish setup" />
+          ) : (
+            <Capsule tone={lapsed ? "neutral" : "success"} label={lapsed ? closed : "Invitation"} />
+          )
+        }
+        onPress={() =>
+          accepted ? navigation.navigate("CardSetup", { companyId }) : navigation.navigate("Invitation", { code })
+        }
       />
     </View>
   );

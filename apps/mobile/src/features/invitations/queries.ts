@@ -23,7 +23,8 @@ export const invitationQuery = (session: Session, code: string) =>
       const { redeem, ":id": byId } = session.api.invitations;
       return unwrap(read ? byId.$get({ param: { id: read.id } }) : redeem.$post({ json: { code } }), Invitation);
     },
-    initialData: () => session.queryClient.getQueryData(listQuery(session).queryKey)?.find((each) => each.code === code),
+    initialData: () =>
+      session.queryClient.getQueryData(listQuery(session).queryKey)?.find((each) => each.code === code),
     initialDataUpdatedAt: 0,
     staleTime: 2000,
     meta: { persist: false },

@@ -1,18 +1,29 @@
-import { messageOf } from "@partners/client/errors";
-import { unwrap } from "@partners/client/http";
 import { FORMER_MEMBER, type Member } from "@partners/contracts/cards";
-import { Channel } from "@partners/contracts/chats";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { Linking, StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Banner, Button, EmptyState, IconButton, ListRow, QueryView, Row, Screen, SectionHeader, Stack, Text, useDialogs } from "../../ui";
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+  useDialogs,
+} from "../../ui";
 import { formatPhone } from "../cards/phone";
 import { StaffBadge } from "../cards/StaffBadge";
 import { cardQuery } from "../cards/use-card";
+import { useOpenDirectChat } from "../chats/useOpenDirectChat";
 import { useMembers } from "./queries";
 
 export function MemberScreen({ companyId, cardId }: { companyId: string; cardId: string }): ReactElement {
@@ -40,15 +51,10 @@ export function MemberScreen({ companyId, cardId }: { companyId: string; cardId:
 }
 
 function MemberCard({ member }: { member: Member }): ReactElement {
-  const { api } = useSession();
   const navigation = useAppNavigation();
   const { id: companyId, card, teams } = useCompany();
   const own = member.id === card.id;
-  const chat = useMutation({
-    mutationFn: () =>
-      unwrap(api.companies[":id"].channels.$post({ param: { id: companyId }, json: { cardId: member.id } }), Channel),
-    onSuccess: ({ id }) => navigation.navigate("Conversation", { companyId, channelId: id }),
-  });
+  const openChat = useOpenDirectChat(companyId);
   const { displayName, title, email, phone } = member;
   return (
     <>
@@ -66,15 +72,24 @@ function MemberCard({ member }: { member: Member }): ReactElement {
       </Stack>
       <Stack gap="sm" style={styles.actions}>
         {own ? (
-          <Button kind="secondary" icon="pencil" label="Edit card" onPress={() => navigation.navigate("EditCard", { companyId })} />
+          <Button
+            kind="secondary"
+            icon="pencil"
+            label="Edit card"
+            onPress={() => navigation.navigate("EditCard", { companyId })}
+          />
         ) : (
-          <Button icon="message-circle" label="Message" busy={chat.isPending} onPress={() => chat.mutate()} />
+          <Button icon="message-circle" label="Message" onPress={() => openChat(member.id)} />
         )}
-        {chat.error ? <Banner tone="error" message={messageOf(chat.error)} /> : null}
       </Stack>
       {email || phone ? <SectionHeader title="Contact" /> : null}
       {email ? (
-        <Contact icon="mail" verb="Write to" text={email} url={`mailto:${email.split("@").map(encodeURIComponent).join("@")}`} />
+        <Contact
+          icon="mail"
+          verb="Write to"
+          text={email}
+          url={`mailto:${email.split("@").map(encodeURIComponent).join("@")}`}
+        />
       ) : null}
       {phone ? <Contact icon="phone" verb="Call" text={formatPhone(phone)} url={`tel:${phone}`} /> : null}
       {member.teamIds.length > 0 ? <SectionHeader title={own ? "Your teams" : "Teams you share"} /> : null}
@@ -101,7 +116,14 @@ function Contact({ icon, verb, text, url }: ContactProps): ReactElement {
     <Row gap="xs" style={styles.contact}>
       <View style={styles.link}>
         {/* A tablet may have nothing that places calls. */}
-        <ListRow role="link" aria-label={`${verb} ${text}`} icon={icon} title={text} lines={2} onPress={() => Linking.openURL(url).catch(copy)} />
+        <ListRow
+          role="link"
+          aria-label={`${verb} ${text}`}
+          icon={icon}
+          title={text}
+          lines={2}
+          onPress={() => Linking.openURL(url).catch(copy)}
+        />
       </View>
       <IconButton icon="copy" label={`Copy ${text}`} color="muted" onPress={copy} />
     </Row>

@@ -41,7 +41,11 @@ function MemberList({ members, search, onClear }: ListProps): ReactElement {
   const items = groupByTeam(found, teamId ? teams.filter(({ id }) => id === teamId) : teams);
   if (items.length === 0) {
     return search ? (
-      <EmptyState icon="search" message="Nobody in your teams matches." action={{ label: "Clear search", onPress: onClear }} />
+      <EmptyState
+        icon="search"
+        message="Nobody in your teams matches."
+        action={{ label: "Clear search", onPress: onClear }}
+      />
     ) : (
       <EmptyState icon="users" message={`You will see people here once ${name} adds you to a team.`} />
     );
