@@ -89,7 +89,8 @@ function Addresses({ account }: { account: Account }): ReactElement {
           />
         );
       })}
-      <AddAddress />
+      {/* Starts empty again once the address is in the list. */}
+      <AddAddress key={account.addresses.length} />
       {nextSignIn ? <SignInAddressSheet email={nextSignIn} onClose={() => setNextSignIn(undefined)} /> : null}
     </>
   );
@@ -98,12 +99,10 @@ function Addresses({ account }: { account: Account }): ReactElement {
 function AddAddress(): ReactElement {
   const session = useSession();
   const { toast } = useDialogs();
-  const form = useSchemaForm(AddressInput, { email: "" }, async ({ email }): Promise<void> => {
+  const { control, submit, busy } = useSchemaForm(AddressInput, { email: "" }, async ({ email }) => {
     await sendVerification(session, email);
     toast(`Link sent to ${email}`);
-    form.setValue("email", "");
   });
-  const { control, submit, busy } = form;
   return (
     <Stack gap="md" style={styles.padded}>
       <FormField {...emailField} control={control} name="email" label="Another address" onSubmitEditing={submit} />

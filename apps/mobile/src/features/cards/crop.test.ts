@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { adjustSquare, centredSquare, inWholePixels } from "./crop";
 
 const side = fc.integer({ min: 1, max: 9000 });

@@ -1,6 +1,6 @@
 import { Refusal } from "@partners/client/errors";
 import { RedeemInput } from "@partners/contracts/invitations";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useSession } from "../../session";
@@ -11,18 +11,29 @@ import { UNKNOWN_CODE } from "./standing";
 export function EnterCode({ onOpened }: { onOpened?: () => void }): ReactElement {
   const session = useSession();
   const navigation = useAppNavigation();
-  const form = useSchemaForm(RedeemInput, { code: "" }, async ({ code }): Promise<void> => {
+  const [timesOpened, setTimesOpened] = useState(0);
+  async function open(code: string): Promise<void> {
     try {
       await session.queryClient.fetchQuery(invitationQuery(session, code));
     } catch (error) {
-      if (error instanceof Refusal && error.status === 404) return form.setError("code", { message: UNKNOWN_CODE });
-      throw error;
+      if (!(error instanceof Refusal && error.status === 404)) throw error;
+      throw new Refusal(404, { code: error.code, message: error.message, fields: { code: UNKNOWN_CODE } });
     }
-    form.setValue("code", "");
+    setTimesOpened(timesOpened + 1);
     onOpened?.();
     navigation.navigate("Invitation", { code });
-  });
-  const { control, submit, busy } = form;
+  }
+  return <CodeForm key={timesOpened} autoFocus={onOpened !== undefined} onCode={open} />;
+}
+
+function CodeForm({
+  autoFocus,
+  onCode,
+}: {
+  autoFocus: boolean;
+  onCode: (code: string) => Promise<void>;
+}): ReactElement {
+  const { control, submit, busy } = useSchemaForm(RedeemInput, { code: "" }, ({ code }) => onCode(code));
   return (
     <Stack gap="md">
       <FormField
@@ -34,7 +45,7 @@ export function EnterCode({ onOpened }: { onOpened?: () => void }): ReactElement
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        autoFocus={onOpened !== undefined}
+        autoFocus={autoFocus}
         returnKeyType="go"
         onSubmitEditing={submit}
         style={styles.code}
