@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { countries, getEmojiFlag } from "countries-list";
+import { countries } from "countries-list";
 import { type CountryCode, getCountries, getCountryCallingCode } from "libphonenumber-js/min";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -9,7 +9,6 @@ import { EmptyState, Icon, ListRow, matches, SearchField, Sheet, Text, Touchable
 const describe = (code: CountryCode) => ({
   code,
   name: countries[code].name,
-  flag: getEmojiFlag(code),
   prefix: `+${getCountryCallingCode(code)}`,
 });
 
@@ -22,11 +21,11 @@ interface Props {
 export function CountryPicker({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const { name, flag, prefix } = describe(value);
+  const { name, prefix } = describe(value);
   return (
     <>
       <Touchable aria-label={`Country: ${name}, ${prefix}`} onPress={() => setOpen(true)} style={styles.button}>
-        <Text variant="row">{`${flag} ${prefix}`}</Text>
+        <Text variant="row">{`${value} ${prefix}`}</Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <Sheet visible={open} layout="fill" title="Country" onClose={() => setOpen(false)}>
@@ -62,7 +61,6 @@ function CountryList({ value, onChange }: Props): ReactElement {
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
-            leading={<Text variant="header">{item.flag}</Text>}
             tag={item.code === value && <Icon name="check" size={18} color="accentText" />}
             trailing={<Text color="muted">{item.prefix}</Text>}
             onPress={() => onChange(item.code)}
