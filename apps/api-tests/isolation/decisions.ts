@@ -23,6 +23,7 @@ export const routeDecisions = {
   "POST /auth/logout": open("It needs a refresh token"),
   "POST /auth/forgot": open("It answers alike for every address"),
   "POST /auth/reset": open("It needs a mailed token"),
+  "GET /health": open("It says only whether the server is ready"),
   "GET /images/{name}": open("The name is random, and only given to those who see the card or company"),
   "PUT /uploads/{token}": open("The link is signed, and access is checked again"),
   "GET /downloads/{token}": open("The link is signed, and access is checked again"),
