@@ -25,7 +25,9 @@ test.each(readdirSync(releases))("the data of release %s opens whole", async (ve
   expect(histories.flat()).toHaveLength(10);
   const rates = (await maya.list(`/companies/${id}/topics`)).find(({ attachmentIds }) => attachmentIds.length > 0);
   expect(await maya.list(`/topics/${rates.id}/replies`)).toHaveLength(3);
-  expect(await maya.get((await maya.get(`/attachments/${rates.attachmentIds[0]}`)).downloadUrl)).toContain("40 ft chilled");
+  expect(await maya.get((await maya.get(`/attachments/${rates.attachmentIds[0]}`)).downloadUrl)).toContain(
+    "40 ft chilled",
+  );
   expect((await maya.list(`/companies/${id}/meetings`)).map(({ title }) => title)).toEqual(["Shipment check-in"]);
   expect(await new Caller(server.url, companyKey).list("/host/invitations")).toHaveLength(3);
 });
