@@ -172,7 +172,7 @@ test("a long chat opens at its end, pages back without a jump, and follows new m
   const top = async () => (await visibleText(page, "Line 155.").boundingBox())?.y;
   const before = await top();
   release();
-  await expect(row(page, "Line 150.")).toBeAttached();
+  await expect(row(page, "Line 151.")).toBeAttached();
   await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(3);
 
   await say(socket, channel, "While away");

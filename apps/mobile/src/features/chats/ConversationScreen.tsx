@@ -3,10 +3,11 @@ import { limits } from "@partners/contracts/limits";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
-import { useCompany, useSession } from "../../session";
-import { Banner, EmptyState, Loading, QueryView, Screen } from "../../ui";
+import { useCompany, useOnline, useSession } from "../../session";
+import { Banner, EmptyState, IconButton, Loading, QueryView, Screen } from "../../ui";
 import { Composer } from "../composer/Composer";
 import type { Draft } from "../composer/drafts";
+import { useStartNow } from "../meetings/start-now";
 import { channelsQuery, readMarksQuery } from "./channels";
 import { ChatAvatar } from "./ChatAvatar";
 import { entriesOf } from "./entries";
@@ -85,11 +86,19 @@ function Messages({ channel, name }: { channel: Channel; name: string }): ReactE
 function Conversation({ channel }: { channel: Channel }): ReactElement {
   const company = useCompany();
   const face = useChatFace(channel);
+  const online = useOnline();
+  const meeting = useStartNow(company.id);
   return (
     <Screen
       title={face.name}
       subtitle={face.title ? `${face.title} · ${company.name}` : company.name}
       leading={<ChatAvatar face={face} size={30} />}
+      actions={
+        channel.readOnly ? null : (
+          <IconButton icon="video" label="Start now" color="onHeader" disabled={!online || meeting.busy}
+            onPress={() => meeting.start(channel.teamIds[0], face.otherCardId ? [face.otherCardId] : undefined)} />
+        )
+      }
       footer={
         channel.readOnly ? (
           <Banner icon="lock" message="You no longer share a team, so this chat is read-only." />

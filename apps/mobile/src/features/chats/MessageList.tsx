@@ -47,6 +47,8 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
   });
   const seqs = entries.flatMap((entry) => (isQueued(entry) ? [] : entry.seq));
   const hasOlder = (seqs[0] ?? 1) > 1;
+  // A row's heading depends on the message before it. Withholding the oldest keeps it from changing as pages arrive.
+  const withheld = hasOlder && seqs.length > 1 ? 1 : 0;
   useMarkRead(channel, seqs.at(-1) ?? 0, atEnd);
 
   const last = entries.at(-1);
@@ -66,12 +68,12 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
     <View style={styles.fill}>
       <FlashList
         ref={list}
-        data={entries}
+        data={entries.slice(withheld)}
         keyExtractor={keyOfEntry}
         renderItem={({ item, index }) => (
           <MessageRow
             entry={item}
-            lead={leadOf(item, entries[index - 1])}
+            lead={leadOf(item, entries[index + withheld - 1])}
             own={item.senderCardId === ownCardId}
             onActions={onActions}
           />

@@ -1,6 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useCompany } from "../../session";
+import { space } from "../../theme";
 import { Avatar, EmptyState, ListRow, matches, QueryView, SearchField, Sheet } from "../../ui";
 import { useMembers } from "../members/queries";
 import { useOpenDirectChat } from "./useOpenDirectChat";
@@ -12,7 +14,7 @@ function People({ onChoose }: { onChoose: (cardId: string) => void }): ReactElem
   const nobody = typed ? "Nobody in your teams matches that." : "Nobody else is in your teams yet.";
   return (
     <>
-      <SearchField label="Search people" value={typed} onChangeText={setTyped} />
+      <View style={styles.search}><SearchField label="Search people" value={typed} onChangeText={setTyped} /></View>
       <QueryView query={members}>
         {(all) => (
           <FlashList
@@ -48,3 +50,5 @@ export function NewChatSheet({ visible, onClose }: { visible: boolean; onClose: 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
