@@ -26,6 +26,13 @@ export class Link {
     this.socket.send(frame);
   }
 
+  /** In one write to the network, which costs far more than a frame does. */
+  sendFrames(frames: readonly string[]): void {
+    this.socket.cork(() => {
+      for (const frame of frames) this.socket.send(frame);
+    });
+  }
+
   close(code: number, reason: string): void {
     this.socket.close(code, reason);
   }
