@@ -36,7 +36,8 @@ function phoneOf(person, channel) {
         remove: async (message) => void stored.delete(message.clientId),
       },
       files: {
-        attachmentIds: (ids) => (ids.every((id) => phone.readyFiles.has(id)) ? ids.map((id) => phone.readyFiles.get(id)) : undefined),
+        attachmentIds: (ids) =>
+          ids.every((id) => phone.readyFiles.has(id)) ? ids.map((id) => phone.readyFiles.get(id)) : undefined,
         discard: () => {},
       },
     });
@@ -63,7 +64,17 @@ const historyOf = async (person, channel) => (await person.list(`/channels/${cha
 test("through drops, lost frames and restarts, each message arrives once and in one order for everybody", async () => {
   const { ann, bob, channel } = await teamChat(server);
   const written = [[], []];
-  const action = fc.constantFrom("write", "write", "write", "wait", "wait", "drop", "loseSend", "loseAnswer", "restartApp");
+  const action = fc.constantFrom(
+    "write",
+    "write",
+    "write",
+    "wait",
+    "wait",
+    "drop",
+    "loseSend",
+    "loseAnswer",
+    "restartApp",
+  );
   const steps = fc.array(fc.tuple(fc.nat(1), action), { minLength: 20, maxLength: 40 });
   let run = 0;
   await fc.assert(
@@ -89,7 +100,8 @@ test("through drops, lost frames and restarts, each message arrives once and in 
       await until(() => phones.every((phone) => phone.stored.size === 0));
       await watcher.close();
       const history = await historyOf(ann, channel);
-      const textsOf = ({ card }) => history.filter((message) => message.senderCardId === card.id).map(({ text }) => text);
+      const textsOf = ({ card }) =>
+        history.filter((message) => message.senderCardId === card.id).map(({ text }) => text);
       expect([textsOf(ann), textsOf(bob)]).toEqual(written);
       const heard = watcher.ofType("message.new").map((event) => event.message);
       expect(heard).toEqual(history.slice((heard[0]?.seq ?? 1) - 1).slice(0, heard.length));
@@ -114,6 +126,9 @@ test("a message waiting for a file, or refused, holds up no later one, and keeps
   phone.readyFiles.set("local", id);
   phone.outbox.flush();
   await until(() => phone.stored.size === 1);
-  expect(await historyOf(bob, channel)).toMatchObject([{ text: "plain" }, { text: "with a file", attachmentIds: [id] }]);
+  expect(await historyOf(bob, channel)).toMatchObject([
+    { text: "plain" },
+    { text: "with a file", attachmentIds: [id] },
+  ]);
   expect(phone.outbox.getSnapshot()).toMatchObject([{ text: "under another card", failure: "Chat not found" }]);
 });

@@ -24,7 +24,10 @@ async function pickDocument(page, file) {
   await (await chooser).setFiles(file);
 }
 
-test("two people chat: unread count, typing, read marks, links, deleting and a direct chat", async ({ server, openApp }) => {
+test("two people chat: unread count, typing, read marks, links, deleting and a direct chat", async ({
+  server,
+  openApp,
+}) => {
   const { ann, bob, channel, host } = await teamChat(server);
   const [annPage, bobPage] = await Promise.all([openApp(ann, pathOf(channel)), openApp(bob, pathOf(channel))]);
   await expect(visibleText(annPage, "No messages yet. Say hello to Suppliers.")).toBeVisible();
@@ -68,7 +71,10 @@ test("check 4: in each company's chat a message shows that company's title and p
   const press = await other.team("Press");
   await other.admit(ann, [press], { displayName: "A. Lee", title: "Spokesperson" });
   const page = await openApp(ann);
-  for (const [chat, title] of [[channel, "Account manager"], [await chatOf(ann, other, press), "Spokesperson"]]) {
+  for (const [chat, title] of [
+    [channel, "Account manager"],
+    [await chatOf(ann, other, press), "Spokesperson"],
+  ]) {
     const { photoUrl } = await ann.put(`/companies/${chat.companyId}/card/photo`, await page.screenshot());
     await page.goto(`/app/${pathOf(chat)}`);
     await write(page, "Hello");
@@ -77,7 +83,10 @@ test("check 4: in each company's chat a message shows that company's title and p
   }
 });
 
-test("check 7: text sent offline shows sending, then sent, in order whatever the clock says", async ({ server, openApp }) => {
+test("check 7: text sent offline shows sending, then sent, in order whatever the clock says", async ({
+  server,
+  openApp,
+}) => {
   const { ann, bob, channel } = await teamChat(server);
   const socket = await bob.connect();
   const regretted = await say(socket, channel, "Regretted");
@@ -124,7 +133,10 @@ test("text queued in two companies goes once after a restart, with neither chat 
   for (const chat of chats) expect(await texts(ann, chat)).toEqual([`For ${chat.id}`]);
 });
 
-test("check 8: a 250 MB file is refused; a failed upload holds up no text, and can be retried", async ({ server, openApp }) => {
+test("check 8: a 250 MB file is refused; a failed upload holds up no text, and can be retried", async ({
+  server,
+  openApp,
+}) => {
   const { ann, bob, channel } = await teamChat(server);
   const page = await openApp(ann, pathOf(channel));
   const folder = await mkdtemp(join(tmpdir(), "partners-large-"));
@@ -152,10 +164,15 @@ test("check 8: a 250 MB file is refused; a failed upload holds up no text, and c
   });
 });
 
-test("a long chat opens at its end, pages back without a jump, and follows new messages", async ({ server, openApp }) => {
+test("a long chat opens at its end, pages back without a jump, and follows new messages", async ({
+  server,
+  openApp,
+}) => {
   const { ann, bob, channel } = await teamChat(server);
   const socket = await bob.connect();
-  await Promise.all(Array.from({ length: 200 }, (_, n) => say(socket, channel, `Line ${n + 1}.${" word".repeat((n % 4) * 9)}`)));
+  await Promise.all(
+    Array.from({ length: 200 }, (_, n) => say(socket, channel, `Line ${n + 1}.${" word".repeat((n % 4) * 9)}`)),
+  );
   const page = await openApp(ann, pathOf(channel));
   await expect(row(page, "Line 200.")).toBeInViewport();
   await say(socket, channel, "A newcomer");

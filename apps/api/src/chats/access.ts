@@ -11,7 +11,14 @@ export const isWritable: SQL<boolean> = sql`(channels.pair is null or ${sharesTe
 export const audienceOf = (channelId: SQL): SQL<string[]> =>
   sql`(select json_agg(reader.user_id) from ${channelMembers} reader where reader.channel_id = ${channelId})`;
 
-export interface ChannelAccess {
+/** Joins a prepared statement's `channelId` to the membership of its `userId`. */
+export const isOwnChannel = and(
+  eq(channels.id, sql.placeholder("channelId")),
+  eq(channelMembers.channelId, channels.id),
+  eq(channelMembers.userId, sql.placeholder("userId")),
+);
+
+interface ChannelAccess {
   companyId: string;
   cardId: string;
   writable: boolean;
@@ -27,8 +34,7 @@ const accessQuery = ({ db }: Parts) =>
       audience: audienceOf(sql`channels.id`),
     })
     .from(channelMembers)
-    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
-    .where(and(eq(channels.id, sql.placeholder("channelId")), eq(channelMembers.userId, sql.placeholder("userId"))))
+    .innerJoin(channels, isOwnChannel)
     .prepare("channel_access");
 
 export async function ownChannel(parts: Parts, userId: string, channelId: string): Promise<ChannelAccess> {

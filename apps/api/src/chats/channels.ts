@@ -42,7 +42,7 @@ async function channelsOf(parts: Parts, card: CardRow, matching: SQL | undefined
     readOnly: !channel.teamId && sharedTeamIds.length === 0,
     unread,
     readSeq,
-    lastMessage: last && messageView(last, channel.companyId),
+    lastMessage: last && messageView({ ...last, sentAt: last.sentAt.toISOString() }, channel),
     lastActivityAt: channel.lastActivityAt.toISOString(),
   }));
   await loadFiles(

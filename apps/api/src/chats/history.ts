@@ -1,46 +1,42 @@
 import type { HistoryQuery, Message } from "@partners/contracts/chats";
 import type { Page } from "@partners/contracts/common";
-import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import * as z from "zod";
 import { detach } from "../attachments/carry";
 import { transact } from "../db/work";
 import { readCursor, toPage } from "../http/paging";
 import { forbidden, found } from "../http/refusal";
 import type { Parts } from "../parts";
-import { ownChannel } from "./access";
+import { isOwnChannel, ownChannel } from "./access";
 import { channelMembers, channels, messages } from "./schema";
-import { loadFiles, messageView } from "./views";
+import { loadFiles, type MessageFields, messageView } from "./views";
 
 const Seq = z.int32();
 const AFTER_ALL = 2 ** 31 - 1;
 
+/** The rows come as one JSON value, which costs the server far less than decoding them field by field. */
 function historyQuery({ db }: Parts) {
-  const channelId = sql.placeholder("channelId");
-  const companyId = sql<string>`(
-    select company_id from ${channels} join ${channelMembers} on channel_id = channels.id
-    where channels.id = ${channelId} and user_id = ${sql.placeholder("userId")})`;
+  const rows = sql<MessageFields[] | null>`(
+    select json_agg(page) from (
+      select id, seq, sender_card_id "senderCardId", client_id "clientId", text, attachment_ids "attachmentIds", deleted,
+        to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') "sentAt"
+      from ${messages} where channel_id = channels.id and seq < ${sql.placeholder("before")}
+      order by seq desc limit ${sql.placeholder("limit")}) page)`;
   return db
-    .select({ ...getTableColumns(messages), companyId })
-    .from(messages)
-    .where(
-      and(
-        sql`${companyId} is not null`,
-        eq(messages.channelId, channelId),
-        lt(messages.seq, sql.placeholder("before")),
-      ),
-    )
-    .orderBy(desc(messages.seq))
-    .limit(sql.placeholder("limit"))
+    .select({ companyId: channels.companyId, rows })
+    .from(channelMembers)
+    .innerJoin(channels, isOwnChannel)
     .prepare("message_history");
 }
 
-/** Newest first. Nothing, for somebody who is not in the channel. */
+/** Newest first. */
 export async function messagesBefore(
   parts: Parts,
   range: { userId: string; channelId: string; before: number; limit: number },
 ): Promise<Message[]> {
-  const rows = await parts.once(historyQuery).execute(range);
-  const views = rows.map((row) => messageView(row, row.companyId));
+  const { companyId, rows } = found((await parts.once(historyQuery).execute(range))[0], "Chat");
+  const channel = { id: range.channelId, companyId };
+  const views = (rows ?? []).map((row) => messageView(row, channel));
   await loadFiles(parts, views);
   return views;
 }
@@ -53,7 +49,6 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const before = readCursor(cursor, Seq) ?? start;
   const views = await messagesBefore(parts, { userId, channelId, before, limit: limit + 1 });
-  if (views.length === 0) await ownChannel(parts, userId, channelId);
   return toPage(
     views,
     limit,
@@ -73,7 +68,7 @@ export async function deleteMessage(parts: Parts, userId: string, messageId: str
   const { cardId, companyId, audience } = await ownChannel(parts, userId, row.channelId);
   if (row.senderCardId !== cardId) throw forbidden("Only its sender can delete a message");
   const blank = { deleted: true, text: null, attachmentIds: null };
-  const message = messageView({ ...row, ...blank }, companyId);
+  const message = messageView({ ...row, ...blank, sentAt: row.sentAt.toISOString() }, { id: row.channelId, companyId });
   if (row.deleted) return message;
   await transact(parts, async (work) => {
     await work.db.update(messages).set(blank).where(eq(messages.id, messageId));

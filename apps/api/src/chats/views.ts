@@ -1,20 +1,21 @@
-import type { Attachment } from "@partners/contracts/attachments";
 import type { Message } from "@partners/contracts/chats";
 import { attachmentsOf } from "../attachments/carry";
 import type { Parts } from "../parts";
 import type { MessageRow } from "./schema";
 
-export const messageView = (row: MessageRow, companyId: string, attachments: Attachment[] = []): Message => ({
+export type MessageFields = Omit<MessageRow, "channelId" | "sentAt"> & { sentAt: string };
+
+export const messageView = (row: MessageFields, channel: { id: string; companyId: string }): Message => ({
   id: row.id,
   clientId: row.clientId,
-  companyId,
-  channelId: row.channelId,
+  companyId: channel.companyId,
+  channelId: channel.id,
   seq: row.seq,
   senderCardId: row.senderCardId,
   text: row.text,
   attachmentIds: row.attachmentIds ?? [],
-  attachments,
-  sentAt: row.sentAt.toISOString(),
+  attachments: [],
+  sentAt: row.sentAt,
   state: row.deleted ? "deleted" : "sent",
 });
 

@@ -26,14 +26,14 @@ type Statement = ReturnType<typeof storeStatement>;
 type Outcome = Awaited<ReturnType<Statement["execute"]>>[number] & { message?: Message };
 
 async function store(parts: Parts, statement: Statement, batch: Submission[]): Promise<Array<Outcome | undefined>> {
-  const sentAt = parts.clock.now();
-  const rows: Outcome[] = await statement.execute({ batch: JSON.stringify(batch), sentAt: sentAt.toISOString() });
+  const sentAt = parts.clock.now().toISOString();
+  const rows: Outcome[] = await statement.execute({ batch: JSON.stringify(batch), sentAt });
   const outcomes = new Map(rows.map((row) => [row.id, row]));
   return batch.map((submission) => {
     const outcome = outcomes.get(submission.id);
     if (outcome?.seq) {
       const row = { ...submission, seq: outcome.seq, senderCardId: outcome.cardId, deleted: false, sentAt };
-      outcome.message = messageView(row, outcome.companyId);
+      outcome.message = messageView(row, { id: submission.channelId, companyId: outcome.companyId });
     }
     return outcome;
   });

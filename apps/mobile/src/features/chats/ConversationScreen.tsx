@@ -95,8 +95,13 @@ function Conversation({ channel }: { channel: Channel }): ReactElement {
       leading={<ChatAvatar face={face} size={30} />}
       actions={
         channel.readOnly ? null : (
-          <IconButton icon="video" label="Start now" color="onHeader" disabled={!online || meeting.busy}
-            onPress={() => meeting.start(channel.teamIds[0], face.otherCardId ? [face.otherCardId] : undefined)} />
+          <IconButton
+            icon="video"
+            label="Start now"
+            color="onHeader"
+            disabled={!online || meeting.busy}
+            onPress={() => meeting.start(channel.teamIds[0], face.otherCardId ? [face.otherCardId] : undefined)}
+          />
         )
       }
       footer={

@@ -78,7 +78,11 @@ export const MessageRow = memo(function MessageRow({ entry, lead, own, onActions
         accessible={false}
         tabIndex={-1}
         onLongPress={showActions}
-        style={({ pressed }) => [styles.row, headed && styles.headed, showActions && (pressed || pointedAt) && styles.lit]}
+        style={({ pressed }) => [
+          styles.row,
+          headed && styles.headed,
+          showActions && (pressed || pointedAt) && styles.lit,
+        ]}
       >
         <View style={styles.gutter}>
           {headed ? <Avatar name={sender.displayName} url={sender.photoUrl} size={AVATAR} /> : null}

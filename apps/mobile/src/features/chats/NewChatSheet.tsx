@@ -14,7 +14,9 @@ function People({ onChoose }: { onChoose: (cardId: string) => void }): ReactElem
   const nobody = typed ? "Nobody in your teams matches that." : "Nobody else is in your teams yet.";
   return (
     <>
-      <View style={styles.search}><SearchField label="Search people" value={typed} onChangeText={setTyped} /></View>
+      <View style={styles.search}>
+        <SearchField label="Search people" value={typed} onChangeText={setTyped} />
+      </View>
       <QueryView query={members}>
         {(all) => (
           <FlashList

@@ -8,8 +8,18 @@ import * as linked from "../../ui/LinkedText";
 
 const sentAt = new Date().toISOString();
 const aMessage = (seq, text, changes = {}) => ({
-  id: `m${seq}`, clientId: `c${seq}`, companyId: "acme", channelId: "general", seq, senderCardId: "sam", text,
-  attachmentIds: [], attachments: [], sentAt, state: "sent", ...changes,
+  id: `m${seq}`,
+  clientId: `c${seq}`,
+  companyId: "acme",
+  channelId: "general",
+  seq,
+  senderCardId: "sam",
+  text,
+  attachmentIds: [],
+  attachments: [],
+  sentAt,
+  state: "sent",
+  ...changes,
 });
 const emit = (event) => act(() => standIn.bus.emit(event));
 const sends = () => standIn.bus.received.filter((event) => event.type === "message.send");
@@ -18,18 +28,36 @@ test("a message notifies, is read on opening, redraws no other row, and a refuse
   const company = aCompany("Acme", { teams: [{ id: "team", name: "Suppliers" }] });
   const history = [aMessage(1, "First")];
   const channel = {
-    id: "general", companyId: "acme", kind: "team", teamId: "team", teamIds: ["team"], memberIds: [], readOnly: false,
-    unread: 1, readSeq: 0, lastMessage: history[0], lastActivityAt: sentAt,
+    id: "general",
+    companyId: "acme",
+    kind: "team",
+    teamId: "team",
+    teamIds: ["team"],
+    memberIds: [],
+    readOnly: false,
+    unread: 1,
+    readSeq: 0,
+    lastMessage: history[0],
+    lastActivityAt: sentAt,
   };
   standIn.companies = [company];
   serve(
     http.get("*/channels", () => page([channel])),
     http.get("*/messages", () => page(history)),
-    http.get("*/members", () => page([company.card, aCard("acme", { id: "sam", displayName: "Sam" })].map((card) => ({ ...card, teamIds: ["team"] })))),
+    http.get("*/members", () =>
+      page(
+        [company.card, aCard("acme", { id: "sam", displayName: "Sam" })].map((card) => ({
+          ...card,
+          teamIds: ["team"],
+        })),
+      ),
+    ),
   );
   await launchSignedIn();
   emit({ type: "message.new", message: history[0] });
-  await waitFor(() => expect([...phone.shown.values()]).toMatchObject([{ content: { title: "Acme: Sam", body: "First" } }]));
+  await waitFor(() =>
+    expect([...phone.shown.values()]).toMatchObject([{ content: { title: "Acme: Sam", body: "First" } }]),
+  );
 
   fireEvent.press(await screen.findByText("Acme"));
   fireEvent.press(await screen.findByText("Chats"));
