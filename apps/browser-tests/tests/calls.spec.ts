@@ -46,7 +46,7 @@ test("check 9: two devices see each other, B's screen shows on A, and A's share 
   await button(b, "Minimise").click();
   await expect(b.getByRole("region", { name: "Ongoing meeting" })).toContainText("Sharing your screen");
   await expect(b.getByText("Rival Mills")).toHaveCount(0);
-  await button(b, "Return to the meeting at Harbor Foods").click();
+  await button(b, /Return to the meeting/).click();
   await button(b, "Stop sharing").click();
   await expect(tile(a, "Omar Haddad's screen")).toHaveCount(0);
   await button(b, "Minimise").click();
@@ -124,7 +124,7 @@ test("a minimised call keeps its sound, asks before another meeting, and moves t
   await button(omar, "Join Another matter").click();
   await expect(visibleText(omar, "You are in another meeting")).toBeVisible();
   await button(omar, "Stay where I am").click();
-  await button(omar, "Return to the meeting at Harbor Foods").click();
+  await button(omar, /Return to the meeting/).click();
   await expectRising(omar, "frames");
 
   const second = await enter(people[1], meeting);

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useAppNavigation } from "../../navigation";
 import { useCompanies } from "../../session";
 import { radius, space, themedStyles } from "../../theme";
-import { Avatar, IconButton, plural, Text, Touchable } from "../../ui";
+import { Avatar, Icon, IconButton, plural, Text, Touchable } from "../../ui";
 import { SensorButton } from "./Controls";
 import { useMedia, useRoster } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
@@ -57,7 +57,6 @@ export function FloatingTile({ call }: { call: MeetingCall }): ReactElement {
       style={[styles.tile, { bottom: bottom + RESTING_BOTTOM, right: right + space.md, transform: [{ translateY }] }]}
     >
       <Touchable
-        aria-label={`Return to the meeting at ${company?.name}`}
         style={styles.opener}
         onPress={() => navigation.navigate("Call", { companyId, meetingId }, { pop: true })}
       >
@@ -70,6 +69,7 @@ export function FloatingTile({ call }: { call: MeetingCall }): ReactElement {
             {status}
           </Text>
         </View>
+        <Icon name="maximize-2" size={16} label="Return to the meeting" />
       </Touchable>
       <SensorButton local={call.local} sensor="microphone" large={false} />
       <IconButton icon="phone-off" label="Leave" fill="danger" onPress={() => call.leave()} />
@@ -80,7 +80,7 @@ export function FloatingTile({ call }: { call: MeetingCall }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   tile: {
     position: "absolute",
-    maxWidth: 324,
+    maxWidth: 336,
     minHeight: HEIGHT,
     flexDirection: "row",
     alignItems: "center",
