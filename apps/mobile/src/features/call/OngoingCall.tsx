@@ -33,6 +33,8 @@ export function OngoingCall({ call }: { call: MeetingCall }): ReactElement {
   const speakerId = useStore(call.local.state, ({ chosen }) => chosen.speaker);
   const microphoneAllowed = useStore(call.local.state, ({ microphone }) => microphone.stream !== null);
   useEffect(() => keepAwake(call.meetingId), [call]);
+  // If the interface goes, by a crash or by being swiped away on Android, no microphone stays open behind it.
+  useEffect(() => () => call.leave(), [call]);
   useEffect(
     () =>
       call.state.subscribe(({ notice, ended }, before) => {

@@ -113,7 +113,7 @@ export function ScreenTile({ call, cardId }: { call: MeetingCall; cardId: string
         <EmptyState
           icon="screen-share"
           title="You are sharing your screen"
-          message="Your other companies are hidden in this app until you stop."
+          message="Everyone in the meeting can see it. Until you stop, this app shows only this company."
         >
           <Button small kind="danger" label="Stop" onPress={() => call.share.stop()} />
         </EmptyState>

@@ -102,7 +102,9 @@ export class MeetingCall {
   }
 
   leave(): void {
-    const { roomToken } = this.state.getState().admission;
+    const { admission, ended } = this.state.getState();
+    if (ended) return;
+    const { roomToken } = admission;
     const request = this.session.api.meetings[":id"].leave.$post({
       param: { id: this.meetingId },
       json: { roomToken },
