@@ -11,7 +11,8 @@ await generateSW({
   swDest: "dist/worker.js",
   navigateFallback: "index.html",
   navigateFallbackAllowlist: [/^\/app\//],
-  // An open page keeps its own version, whose lazy screens the server no longer has. The next start takes the new one.
+  // A new version is fetched in the background, and shown at the next start.
+  skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,

@@ -101,7 +101,7 @@ test.describe("with the service worker", () => {
     const { person } = await partnerOf(server, TWO);
     const page = await openApp(person);
     await expect.poll(() => storedText(page)).toContain("Birch Retail");
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
     await server.restart(async () => {
       await page.reload();
       await expect(visibleText(page, /You're offline/)).toBeVisible();

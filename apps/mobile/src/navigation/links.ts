@@ -31,10 +31,12 @@ export const pathOf = (target: Target): string => getPathFromState({ routes: [ta
 /** A workspace's tab is one of its parameters, so its inner navigator adds nothing to the address. */
 export function addressOf(state: Parameters<typeof getPathFromState>[0]): string {
   const top = state.routes.at(-1);
-  return getPathFromState(
+  const path = getPathFromState(
     top?.name === "Workspace" ? { routes: [{ name: top.name, params: top.params }] } : state,
     linkConfig,
   );
+  // Without its slash, home would lie outside the service worker's scope.
+  return path === "/app" ? "/app/" : path;
 }
 
 export function isOpenTo(routeName: string, signedIn: boolean): boolean {

@@ -23,10 +23,10 @@ export function WorkspaceTabs({ companyId, tab }: { companyId: string; tab?: Wor
   const { queryClient } = useSession();
   const navigation = useAppNavigation();
   const lastTabKey = companyKey(companyId, "last-tab");
-  const [first] = useState(() => Tab.safeParse(tab ?? queryClient.getQueryData(lastTabKey)).data);
+  const [first] = useState(() => Tab.safeParse(tab ?? queryClient.getQueryData(lastTabKey)).data ?? "posts");
   const remember = (name: WorkspaceTab): void => {
     queryClient.setQueryData(lastTabKey, name);
-    navigation.setParams({ tab: name });
+    if (name !== (tab ?? first)) navigation.setParams({ tab: name });
   };
   return (
     <Tabs.Navigator
