@@ -1,6 +1,7 @@
 import { SetupError } from "@partners/api/system/setup-error";
 import { Command } from "commander";
 import { version } from "../../../package.json";
+import { addHostingCommands } from "./commands/hosting";
 import { addServerCommands } from "./commands/server";
 
 const program = new Command("partners")
@@ -8,6 +9,7 @@ const program = new Command("partners")
   .version(version);
 
 addServerCommands(program);
+addHostingCommands(program);
 
 try {
   await program.parseAsync();
