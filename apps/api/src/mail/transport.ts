@@ -20,7 +20,7 @@ export interface Delivery {
   error?: string;
 }
 
-/** The pauses between attempts grow, and add up to about a day. */
+/** The pauses between attempts grow, and add up to about three days. */
 export const MAIL_ATTEMPTS = 13;
 
 const SmtpRefusal = z.object({ command: z.enum(["RCPT TO", "DATA"]), responseCode: z.number(), response: z.string() });

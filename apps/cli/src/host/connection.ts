@@ -20,7 +20,7 @@ export const remoteCommand = (parent: Command, usage: string, description: strin
 export interface Connection {
   api: Api;
   /** Prints `value` if JSON was asked for, and otherwise the text. */
-  print(value: unknown, text: string): void;
+  print: (value: unknown, text: string) => void;
 }
 
 /** An action that gets a connection before Commander's own arguments, and whose failures end in one line. */

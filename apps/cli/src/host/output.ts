@@ -27,7 +27,9 @@ export const keyNotice = ({ apiKey }: { apiKey: string }): string => `The key is
 /** A bar on a terminal's error stream, which `done` erases. */
 export function progress(steps: number): { step(label: string): void; done(): void } {
   let finished = 0;
-  const draw = (text: string): void => void (process.stderr.isTTY && process.stderr.write(`\r\u001B[K${text}`));
+  const draw = (text: string): void => {
+    if (process.stderr.isTTY) process.stderr.write(`\r\u001B[K${text}`);
+  };
   return {
     step(label) {
       draw(`[${"#".repeat(Math.round((24 * finished) / steps)).padEnd(24, "-")}] ${label}`);
