@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { joinWindow } from "@partners/contracts/meeting-rules";
 import { teamOf } from "@partners/testkit/meetings";
 import { serverForFile } from "@partners/testkit/suite";
 
@@ -174,7 +175,7 @@ test("deleting a team ends its meetings", async () => {
   } = await teamOf(server, "Ann");
   const { id } = await ann.post(`/teams/${team.id}/meetings`);
   await ann.post(`/meetings/${id}/join`);
-  await company.delete(`/host/teams/${team.id}`);
+  await company.delete(`/host/teams/${team.id}?confirm=${team.name}`);
   expect((await ann.call("GET", `/meetings/${id}`)).status).toBe(404);
 });
 
@@ -185,6 +186,10 @@ test("17:00 in Los Angeles is 09:00 next day in Taipei, and opens ten minutes be
   } = await teamOf(server, "Ann", "Ben");
   const { id, startAt } = await ann.post(`/teams/${team.id}/meetings`, { startAt: `${nextYear}-01-15T17:00:00-08:00` });
   expect(Date.parse(startAt)).toBe(Date.parse(`${nextYear}-01-16T09:00:00+08:00`));
+  const windowAt = (time) =>
+    joinWindow({ state: "scheduled", startAt, durationMin: 60 }, Date.parse(`${nextYear}-01-16T${time}+08:00`));
+  expect([windowAt("08:49:59"), windowAt("08:50:00")]).toEqual(["early", "open"]);
+
   await ann.patch(`/meetings/${id}`, { startAt: inMinutes(20) });
   await advanceTo(Date.parse((await ben.get(`/meetings/${id}`)).startAt) - 10 * MINUTE - 10_000);
   expect((await ben.call("POST", `/meetings/${id}/join`)).body.error.code).toBe("too_early");

@@ -36,6 +36,7 @@ export const meetingsFeature: Feature = {
   },
   async stop(parts) {
     await socketsClosed(parts);
-    await Promise.all([carrierOf(parts).close(), showGone(parts)]);
+    await carrierOf(parts).close();
+    await showGone(parts).catch(() => "The other servers notice the silence instead");
   },
 };

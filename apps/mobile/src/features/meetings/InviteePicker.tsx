@@ -34,7 +34,9 @@ export function InviteePicker({ teamId, value, onChange }: Props): ReactElement 
         onPress={() => setOpen(true)}
       />
       <Sheet visible={isOpen} title="Invitees" layout="fill" onClose={() => setOpen(false)}>
-        <SearchField label="Search the team" value={typed} onChangeText={setTyped} />
+        <View style={styles.inset}>
+          <SearchField label="Search the team" value={typed} onChangeText={setTyped} />
+        </View>
         <CheckboxRow
           title="The whole team"
           icon="users"
@@ -65,7 +67,7 @@ export function InviteePicker({ teamId, value, onChange }: Props): ReactElement 
             />
           )}
         </QueryView>
-        <View style={styles.foot}>
+        <View style={styles.inset}>
           <Button label="Done" onPress={() => setOpen(false)} />
         </View>
       </Sheet>
@@ -73,4 +75,4 @@ export function InviteePicker({ teamId, value, onChange }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ foot: { paddingHorizontal: space.lg, paddingTop: space.sm } });
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
