@@ -78,7 +78,7 @@ export class Host extends Caller {
   }
 
   /** Takes a person from invitation to saved card, and returns the card. */
-  async admit(person: Person, teams: Json[], card: object, invitation: object = {}): Promise<Json> {
+  async admit(person: Caller, teams: Json[], card: object, invitation: object = {}): Promise<Json> {
     const { code } = await this.invite(teams, invitation);
     const { id } = await person.post("/invitations/redeem", { code });
     await person.post(`/invitations/${id}/accept`);

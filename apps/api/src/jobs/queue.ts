@@ -10,13 +10,20 @@ export interface Job<Payload = unknown> {
   name: string;
   payload: z.ZodType<Payload>;
   maxAttempts?: number;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
   run(parts: Parts, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
 }
 
 /** The jobs exist if and only if the transaction commits. */
 export async function enqueue<Payload>(work: Work, job: Job<Payload>, payloads: readonly Payload[]): Promise<void> {
   if (payloads.length === 0) return;
-  const specs = payloads.map((payload) => ({ identifier: job.name, payload, max_attempts: job.maxAttempts }));
+  const specs = payloads.map((payload) => ({
+    identifier: job.name,
+    payload,
+    max_attempts: job.maxAttempts,
+    priority: job.priority,
+  }));
   await work.db.execute(sql`
     select count(*) from graphile_worker.add_jobs(
       array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`);
