@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { button, expect } from "./fixtures";
 
-export const paper = (page: Page) => page.getByRole("img", { name: "Whiteboard" });
+export const paper = (page: Page) => page.locator('[role="img"][aria-label="Whiteboard"]');
 export const strokes = (page: Page) => paper(page).locator("path");
 
 export async function openBoard(page: Page) {

@@ -1,7 +1,7 @@
 import type { ClientEvent, ServerEventOf } from "@partners/contracts/events";
 import { board, type Stroke, type StrokeInput } from "@partners/contracts/whiteboard";
 
-const RELAY_EVERY_MS = 40;
+const RELAY_EVERY_MS = 25;
 /** Someone else's unfinished stroke goes after this long without a new point. */
 const ABANDONED_AFTER_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import type { Meeting } from "@partners/contracts/meetings";
 import { useAppNavigation } from "../../navigation/hooks";
 import { cachedCompany, useSession } from "../../session";
-import { currentCallOf, useCurrentCall } from "./current";
+import { currentCallOf } from "./current";
 
 /** Opens a meeting's lobby, or its room if this device is already inside or has just started it. */
 export function useJoinMeeting(): (meeting: Meeting) => void {
@@ -14,6 +14,3 @@ export function useJoinMeeting(): (meeting: Meeting) => void {
     navigation.navigate("Call", { companyId, meetingId: id }, { pop: true });
   };
 }
-
-/** The meeting that this device is in. */
-export const useCurrentMeetingId = (): string | undefined => useCurrentCall(({ call }) => call?.meetingId);

@@ -8,7 +8,7 @@ import { radius } from "../../theme";
 import { inkOf, PAPER, pathOf, VIEW_BOX } from "./drawing";
 
 /** A large board is drawn this many strokes at a time, and a new stroke redraws only its own batch. */
-const BATCH = 100;
+const BATCH = 50;
 
 interface Strokes {
   strokes: readonly StrokeInput[];
