@@ -16,12 +16,14 @@ const AFTER_ALL = 2 ** 31 - 1;
 
 /** The rows come as one JSON value, which costs the server far less than decoding them field by field. */
 function historyQuery({ db }: Parts) {
+  // Sequence numbers have no gaps, so a range serves as the limit. A LIMIT parameter is planned anew on every call.
+  const end = sql`least(${sql.placeholder("before")}::int, channels.last_seq + 1)::bigint`;
   const rows = sql<MessageFields[] | null>`(
     select json_agg(page) from (
       select id, seq, sender_card_id "senderCardId", client_id "clientId", text, attachment_ids "attachmentIds", deleted,
         to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') "sentAt"
-      from ${messages} where channel_id = channels.id and seq < ${sql.placeholder("before")}
-      order by seq desc limit ${sql.placeholder("limit")}) page)`;
+      from ${messages} where channel_id = channels.id and seq < ${end} and seq >= ${end} - ${sql.placeholder("limit")}
+      order by seq desc) page)`;
   return db
     .select({ companyId: channels.companyId, rows })
     .from(channelMembers)

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Message, MessageSend } from "@partners/contracts/chats";
 import { eq } from "drizzle-orm";
 import { attachTo } from "../attachments/carry";
@@ -99,7 +100,11 @@ class Writer {
   }
 
   async #drain(): Promise<void> {
-    while (this.#queue.length > 0) await this.#commit(this.#takeBatch());
+    while (this.#queue.length > 0) {
+      // Frames that have already reached the machine join this batch.
+      await nextTurn();
+      await this.#commit(this.#takeBatch());
+    }
     this.#writing = undefined;
   }
 

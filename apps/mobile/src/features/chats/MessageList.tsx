@@ -4,8 +4,8 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { type NativeScrollEvent, StyleSheet, View } from "react-native";
 import { useCompany, useOnline, useSession } from "../../session";
-import { size, space } from "../../theme";
-import { Button, plural, Text } from "../../ui";
+import { space } from "../../theme";
+import { Button, Capsule, plural } from "../../ui";
 import { type Entry, isQueued, keyOfEntry, leadOf } from "./entries";
 import { loadOlder } from "./history";
 import { MessageRow } from "./MessageRow";
@@ -59,11 +59,6 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
     shownPosition.current = justWritten;
   }, [justWritten, atEnd]);
 
-  const start = !hasOlder
-    ? "This is the start of the chat"
-    : online
-      ? "Loading earlier messages…"
-      : "Earlier messages need a connection";
   return (
     <View style={styles.fill}>
       <FlashList
@@ -78,17 +73,6 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
             onActions={onActions}
           />
         )}
-        ListHeaderComponent={
-          <View style={styles.start}>
-            {hasOlder && older.isError && online ? (
-              <Button small kind="link" label="Load earlier messages" onPress={() => older.mutate()} />
-            ) : (
-              <Text variant="meta" color="muted">
-                {start}
-              </Text>
-            )}
-          </View>
-        }
         maintainVisibleContentPosition={keepPlace}
         onStartReached={() => hasOlder && !older.isPending && older.mutate()}
         onStartReachedThreshold={0.5}
@@ -97,6 +81,21 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
+      {/* Floats, because a header would be replaced by rows of another height and shift the list. */}
+      {atEnd || !hasOlder ? null : (
+        <View style={styles.start}>
+          {older.isPending ? <Capsule label="Loading earlier messages…" /> : null}
+          {older.isError ? (
+            <Button
+              small
+              kind="secondary"
+              label="Load earlier messages"
+              disabled={!online}
+              onPress={() => older.mutate()}
+            />
+          ) : null}
+        </View>
+      )}
       {atEnd ? null : (
         <View style={styles.latest}>
           <Button
@@ -113,6 +112,6 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  start: { height: size.touch, alignItems: "center", justifyContent: "center" },
+  start: { position: "absolute", top: space.sm, alignSelf: "center" },
   latest: { position: "absolute", right: space.lg, bottom: space.sm },
 });
