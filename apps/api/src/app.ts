@@ -3,7 +3,9 @@ import type { MiddlewareHandler } from "hono";
 import { authenticate } from "./accounts/access-tokens";
 import { limitBodiesExcept } from "./http/body-limits";
 import { answerError } from "./http/faults";
+import { requireOwnOrigin } from "./http/origin";
 import { notFound, Refusal } from "./http/refusal";
+import { logRequests } from "./http/request-log";
 import { router, type Routing } from "./http/router";
 import { routers } from "./routes";
 import { healthRoutes } from "./site/health";
@@ -18,11 +20,13 @@ const SOCKETS_PER_PERSON = 50;
 export function createApp(publicUrl: string, timeRequests?: MiddlewareHandler): OpenAPIHono<Routing> {
   const app = router();
   if (timeRequests) app.use(timeRequests);
+  app.use(logRequests);
   app.use(securityHeaders(publicUrl));
   app.use(limitBodiesExcept(OWN_BODY_LIMIT));
   for (const feature of routers) app.route("/", feature as OpenAPIHono<Routing>);
 
   app.get("/ws", async (c) => {
+    requireOwnOrigin(c);
     const { userId, sessionId } = await authenticate(c.env, c.req.query("token"));
     if (c.env.settings.RATE_LIMITS === "on" && c.env.hub.linksOf(userId).length >= SOCKETS_PER_PERSON) {
       throw new Refusal(429, "rate_limited", `An account can hold at most ${SOCKETS_PER_PERSON} sockets`);

@@ -10,5 +10,13 @@ function describeError(error: unknown): object {
   return { type: shown.name, message: shown.message, stack: shown.stack, query };
 }
 
+/** The job queue reports a failure as one string, which quotes a failed query with its parameters. */
+const withoutParameters = (line: string): string => line.replaceAll(/\\nparams: (?:[^"\\]|\\.)*/g, "");
+
 export const createLog = (settings: Settings): Logger =>
-  pino({ level: settings.LOG_LEVEL, base: null, serializers: { err: describeError } });
+  pino({
+    level: settings.LOG_LEVEL,
+    base: null,
+    serializers: { err: describeError },
+    hooks: { streamWrite: withoutParameters },
+  });

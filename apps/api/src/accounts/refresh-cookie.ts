@@ -2,7 +2,7 @@ import type { Tokens } from "@partners/contracts/accounts";
 import type { Context } from "hono";
 import { deleteCookie, getCookie, setCookie } from "hono/cookie";
 import type { CookieOptions } from "hono/utils/cookie";
-import { forbidden } from "../http/refusal";
+import { requireOwnOrigin } from "../http/origin";
 import type { Routing } from "../http/router";
 import { SESSION_IDLE_SECONDS, type IssuedTokens } from "./sessions";
 
@@ -17,12 +17,6 @@ function cookieOf(c: Context<Routing>): { name: string; options: CookieOptions }
 }
 
 /** SameSite lets other ports and sibling subdomains through, so the origin is checked as well. */
-function requireOwnOrigin(c: Context<Routing>): void {
-  const origin = c.req.header("origin");
-  if (origin === undefined || origin === c.env.publicUrl || URL.parse(origin)?.host === c.req.header("host")) return;
-  throw forbidden("This request came from another site");
-}
-
 export function refreshCookie(c: Context<Routing>): string | undefined {
   const token = getCookie(c, cookieOf(c).name);
   if (token) requireOwnOrigin(c);

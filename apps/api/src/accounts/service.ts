@@ -6,6 +6,7 @@ import type { RateRule } from "../http/rate-limits";
 import { Refusal } from "../http/refusal";
 import { endMemberships } from "../memberships/service";
 import type { Parts } from "../parts";
+import { refuseCommonPassword } from "./common-passwords";
 import { hashPassword, passwordMatches } from "./passwords";
 import { sessions, users } from "./schema";
 import { endSessions, openSession, type IssuedTokens } from "./sessions";
@@ -20,6 +21,7 @@ const wrongCredentials = (): Refusal => new Refusal(401, "wrong_credentials", "W
 
 export async function signUp(parts: Parts, input: SignUpInput, address: string): Promise<IssuedTokens> {
   await parts.rateLimits.spend(signUps, address);
+  await refuseCommonPassword("password", input.password);
   const passwordHash = await hashPassword(input.password);
   return transact(parts, async (work) => {
     const [user] = await work.db
