@@ -44,9 +44,18 @@ async function newWorld() {
     roomToken,
   };
   const idAfter = {
-    ...{ companies: ids.company, teams: ids.team, topics: ids.topic, replies: ids.reply, channels: ids.channel },
-    ...{ messages: ids.message, meetings: ids.meeting, attachments: ids.file, members: ids.peer, keys: ids.key },
-    ...{ invitations: [ids.invitation, ids.mailed], webhooks: webhook.id },
+    companies: ids.company,
+    teams: ids.team,
+    topics: ids.topic,
+    replies: ids.reply,
+    channels: ids.channel,
+    messages: ids.message,
+    meetings: ids.meeting,
+    attachments: ids.file,
+    members: ids.peer,
+    keys: ids.key,
+    invitations: [ids.invitation, ids.mailed],
+    webhooks: webhook.id,
   };
   const tokens = { accessToken: author.token, companyKey: host.token, operatorKey: server.operatorKey };
   return { socket, known, idAfter, tokens };

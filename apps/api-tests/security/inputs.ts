@@ -62,7 +62,7 @@ function wellFormed(schema, name, known, oddness) {
   if (real) return oneOf([real].flat());
   if (schema.format === "uuid") return fc.uuid();
   if (schema.format === "date-time") return oneOf([1, 30].map((days) => new Date(Date.now() + days * 864e5).toJSON()));
-  return fc.string({ unit: "grapheme", minLength: 1, maxLength: Math.min(schema.maxLength ?? 12, 12) });
+  return oneOf(["Supply", "Zoë O'Neil", "供应商 🚚", "<b>=1+1</b>", "x".repeat(schema.maxLength ?? 1)]);
 }
 
 function malformed(schema, name) {
