@@ -64,7 +64,9 @@ export function stackAt(path: string, signedIn: boolean): State | undefined {
   const route = routeAt(path);
   if (!route || !isOpenTo(route.name, signedIn)) return undefined;
   const root = signedIn ? "Home" : "SignIn";
-  if (route.name === root) return { routes: [route] };
+  // The tab is named afresh: the path that parsing leaves on it would replace the one from `addressOf`.
+  const tab = route.state?.routes[0]?.name;
+  if (route.name === root) return { routes: [{ name: root, state: tab ? { routes: [{ name: tab }] } : undefined }] };
   const { access, under } = rules[route.name] ?? {};
   const companyId = z.object({ companyId: z.string() }).safeParse(route.params).data?.companyId;
   const workspace = access === "member" ? [{ name: "Workspace", params: { companyId, tab: under } }] : [];

@@ -46,7 +46,7 @@ export const cachedCompanies = (session: Session): Company[] =>
 export const cachedCompany = (session: Session, companyId: string): Company | undefined =>
   cachedCompanies(session).find((company) => company.id === companyId);
 
-export function updateCompanies(session: Session, update: (companies: Company[]) => Company[]): void {
+function updateCompanies(session: Session, update: (companies: Company[]) => Company[]): void {
   session.queryClient.setQueryData(companiesQuery(session).queryKey, (companies) => companies && update(companies));
 }
 

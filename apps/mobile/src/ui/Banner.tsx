@@ -43,6 +43,6 @@ export function Banner({ message, tone = "info", icon, action, style }: Props): 
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.field, paddingHorizontal: space.md },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
   action: { marginRight: -space.sm },
 });

@@ -1,7 +1,7 @@
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
 export { Button } from "./Button";
-export { type Dialogs, DialogsProvider, useDialogs, useDiscardGuard } from "./Dialogs";
+export { DialogsProvider, useDialogs, useDiscardGuard } from "./Dialogs";
 export { FLOATING_CLEARANCE, FloatingButton } from "./FloatingButton";
 export { FormError, FormField, useSchemaForm } from "./form";
 export { formatCount, formatDay, formatDayAndTime, formatRecent, formatTime, matches, plural } from "./format";
@@ -15,5 +15,5 @@ export { Screen } from "./Screen";
 export { Sheet } from "./Sheet";
 export { EmptyState, Loading, QueryView } from "./states";
 export { Text } from "./Text";
-export { SearchField, TextField } from "./TextField";
+export { SearchField } from "./TextField";
 export { Touchable } from "./Touchable";
