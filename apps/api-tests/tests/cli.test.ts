@@ -81,6 +81,11 @@ test.each([
   expect((await readList(await file(content), {}, []).catch((error) => error)).message).toContain(message);
 });
 
+test("a list past the row limit is refused", async () => {
+  const path = await file(`Email,Teams\n${"a@b.example,Design\n".repeat(50_001)}`);
+  expect((await readList(path, {}, []).catch((error) => error)).message).toContain("at most 50000 rows");
+});
+
 test("a firm's name is one team", async () => {
   const path = await file('Email,Teams,Company\na@b.example,"Acme, Inc.","Smith, Jones and Sons"\n');
   expect((await readList(path, { teamColumn: "company" }, [])).rows[0].teams).toEqual([

@@ -53,6 +53,8 @@ export const invitationMailJob: Job<Errand> = {
   name: "invitation-mail",
   payload: Errand,
   maxAttempts: MAIL_ATTEMPTS,
+  // A list of thousands must not hold up somebody's password reset.
+  priority: 2,
   async run(parts, { code, isReminder }, attempt) {
     const byCode = eq(invitations.code, code);
     const [offer] = await findOffers(parts, byCode, 1);

@@ -43,6 +43,7 @@ export const webhookJob: Job<Notice> = {
   name: "webhook",
   payload: Notice,
   maxAttempts: 13,
+  priority: 1,
   async run(parts, notice, { isLast }) {
     const byId = eq(webhooks.id, notice.webhookId);
     const [webhook] = await parts.db.select().from(webhooks).where(byId);

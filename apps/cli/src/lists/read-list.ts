@@ -1,8 +1,8 @@
 import { SetupError } from "@partners/api/system/setup-error";
-import { invitationLimits, type ListRow } from "@partners/contracts/host-invitations";
+import type { ListRow } from "@partners/contracts/host-invitations";
 import { teamNameKey } from "@partners/contracts/teams";
 import { fieldOf, headingKey, isHeader, type Field } from "./columns";
-import { readCells, type SheetOptions } from "./sheets";
+import { readCells, requireRowLimit, type SheetOptions } from "./sheets";
 
 // "Acme, Inc." is one team. Split, it would put every "Inc." of the list into a team together.
 const BETWEEN_TEAMS =
@@ -84,7 +84,6 @@ export async function readList(path: string, options: ListOptions, knownTeams: r
       },
     ];
   });
-  if (rows.length > invitationLimits.importRows)
-    throw new SetupError(`A list can have at most ${invitationLimits.importRows} rows.`);
+  requireRowLimit(rows.length);
   return { rows, ignoredColumns: header.filter((heading, column) => heading && !fields[column]) };
 }

@@ -17,7 +17,14 @@ export interface SheetOptions {
   encoding?: string;
 }
 
-function csvCells(bytes: Buffer, encoding: string = detect(bytes) ?? "utf-8"): string[][] {
+export function requireRowLimit(rows: number): void {
+  if (rows > invitationLimits.importRows) throw new SetupError(`A list can have at most ${invitationLimits.importRows} rows.`);
+}
+
+function csvCells(bytes: Buffer, named: string | undefined): string[][] {
+  // Lines with an address are counted first, since decoding and parsing a huge list takes seconds.
+  requireRowLimit(bytes.toString("latin1").match(/@.*/g)?.length ?? 0);
+  const encoding = named ?? detect(bytes) ?? "utf-8";
   if (!iconv.encodingExists(encoding)) throw new SetupError("Name the file's encoding, as in --encoding windows-1252.");
   const text = iconv.decode(bytes, encoding).replaceAll(/\r\n?/g, "\n");
   // The separator is the one that splits the header best: title rows and team lists mislead a count over the file.
