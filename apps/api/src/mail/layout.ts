@@ -31,7 +31,7 @@ function asText({ heading, paragraphs, quote, facts = [], action, footer }: Lett
 function asHtml({ heading, paragraphs, quote, facts = [], action, footer }: Letter): string {
   const factRows = facts.map(
     ([label, value]) =>
-      `<tr><td style="padding:4px 16px 4px 0;color:#6b7280;vertical-align:top">${markup(label)}</td>` +
+      `<tr><td style="padding:4px 16px 4px 0;color:#6b7280;vertical-align:top;white-space:nowrap">${markup(label)}</td>` +
       `<td style="padding:4px 0;font-weight:600">${markup(value)}</td></tr>`,
   );
   const blocks = [

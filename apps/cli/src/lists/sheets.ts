@@ -18,7 +18,8 @@ export interface SheetOptions {
 }
 
 export function requireRowLimit(rows: number): void {
-  if (rows > invitationLimits.importRows) throw new SetupError(`A list can have at most ${invitationLimits.importRows} rows.`);
+  if (rows > invitationLimits.importRows)
+    throw new SetupError(`A list can have at most ${invitationLimits.importRows} rows.`);
 }
 
 function csvCells(bytes: Buffer, named: string | undefined): string[][] {
