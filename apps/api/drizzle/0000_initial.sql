@@ -334,6 +334,7 @@ CREATE INDEX "messages_deleted" ON "messages" USING btree ("channel_id","seq") W
 CREATE INDEX "company_keys_company_id_index" ON "company_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "rate_counts_resets_at_index" ON "rate_counts" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "invitations_company_id_created_at_id_index" ON "invitations" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_company_id_state_created_at_id_index" ON "invitations" USING btree ("company_id","state","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_card_id_index" ON "invitations" USING btree ("card_id") WHERE "invitations"."card_id" is not null;--> statement-breakpoint
 CREATE INDEX "invitations_accepted_by_index" ON "invitations" USING btree ("accepted_by") WHERE "invitations"."accepted_by" is not null;--> statement-breakpoint

@@ -40,6 +40,7 @@ export const invitations = pgTable(
   },
   (table) => [
     index().on(table.companyId, table.createdAt, table.id),
+    index().on(table.companyId, table.state, table.createdAt, table.id),
     index().on(table.email),
     index()
       .on(table.cardId)
