@@ -33,7 +33,7 @@ test("the debug log names routes, and holds no token, code or text, also when qu
   }
 
   const log = server.output();
-  for (const route of ["/i/:", "/downloads/:token", "/ws"]) expect(log).toContain(`"route":"${route}`);
+  for (const route of ["/i/:code", "/downloads/:token", "/ws"]) expect(log).toContain(`"route":"${route}`);
   const tokens = [author.token, author.refreshToken, host.token, server.operatorKey, roomToken, resetToken];
   for (const secret of [...tokens, code, downloadUrl.slice(-30), author.password, author.email, "Secret", "params:"]) {
     expect(log).not.toContain(secret);

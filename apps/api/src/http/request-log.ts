@@ -9,5 +9,5 @@ export const logRequests: MiddlewareHandler<Routing> = async (c, next) => {
   const [started, address] = [performance.now(), c.env.addressOf(c.req.raw)];
   await next();
   const ms = Math.round(performance.now() - started);
-  log.debug({ method: c.req.method, route: routePath(c), status: c.res.status, ms, address }, "a request");
+  log.debug({ method: c.req.method, route: routePath(c, -1), status: c.res.status, ms, address }, "a request");
 };
