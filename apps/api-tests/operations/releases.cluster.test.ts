@@ -16,7 +16,7 @@ test.each(readdirSync(releases))("the data of release %s opens whole", async (ve
 
   const companies = await maya.list("/companies");
   expect(companies).toHaveLength(2);
-  const { id, card } = companies.find(({ name }) => name === "Imaginary Isles Shipping");
+  const { id, card } = companies.find(({ name }) => name === "Imaginary Shipping");
   expect(card.title).toBe("Supply Chain Lead");
   expect((await fetch(card.photoUrl)).status).toBe(200);
 
