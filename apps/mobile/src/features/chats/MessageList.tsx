@@ -10,7 +10,6 @@ import { type Entry, isQueued, keyOfEntry, leadOf } from "./entries";
 import { loadOlder } from "./history";
 import { MessageRow } from "./MessageRow";
 import { useInView } from "./useInView";
-import { useMessageActions } from "./useMessageActions";
 
 /** Of the list's height. Within it, the list follows new messages and they count as read. */
 const NEAR_END = 0.25;
@@ -41,7 +40,6 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
   const online = useOnline();
   const list = useRef<FlashListRef<Entry>>(null);
   const [atEnd, setAtEnd] = useState(true);
-  const onActions = useMessageActions(ownCardId);
   const older = useMutation({
     mutationFn: () => loadOlder(session, { companyId: channel.companyId, channelId: channel.id }),
   });
@@ -70,7 +68,6 @@ export function MessageList({ channel, entries }: { channel: Channel; entries: E
             entry={item}
             lead={leadOf(item, entries[index + withheld - 1])}
             own={item.senderCardId === ownCardId}
-            onActions={onActions}
           />
         )}
         maintainVisibleContentPosition={keepPlace}

@@ -11,6 +11,7 @@ import { useCard } from "../cards/use-card";
 import { type Entry, isQueued, type Lead } from "./entries";
 import { outboxOf } from "./outbox";
 import { useReaderCount } from "./receipts";
+import { useMessageActions } from "./useMessageActions";
 
 const AVATAR = 36;
 
@@ -56,16 +57,16 @@ interface Props {
   entry: Entry;
   lead: Lead;
   own: boolean;
-  onActions: (entry: Entry) => void;
 }
 
-export const MessageRow = memo(function MessageRow({ entry, lead, own, onActions }: Props): ReactElement {
+export const MessageRow = memo(function MessageRow({ entry, lead, own }: Props): ReactElement {
   const styles = useStyles();
   const sender = useCard(entry.companyId, entry.senderCardId);
+  const offerActions = useMessageActions(entry, own);
   const [pointedAt, setPointedAt] = useState(false);
   const queued = isQueued(entry);
   const deleted = !queued && entry.state === "deleted";
-  const showActions = !deleted && (own || entry.text) ? () => onActions(entry) : undefined;
+  const showActions = !deleted && (own || entry.text) ? offerActions : undefined;
   const headed = lead !== "none";
   return (
     <View

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http } from "msw";
+import { AppState } from "react-native";
 import { launchSignedIn, serve, standIn, storedText } from "../../testing/app";
 import { aCard, aCompany } from "../../testing/fixtures";
 import { phone } from "../../testing/phone";
@@ -40,6 +41,7 @@ test("a message notifies, is read on opening, redraws no other row, and a refuse
     lastMessage: history[0],
     lastActivityAt: sentAt,
   };
+  AppState.currentState = "active";
   standIn.companies = [company];
   serve(
     http.get("*/channels", () => page([channel])),

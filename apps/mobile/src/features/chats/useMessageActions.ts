@@ -10,12 +10,12 @@ import { recordMessage } from "./history";
 import { outboxOf } from "./outbox";
 
 /** Offers what can be done with a message. */
-export function useMessageActions(ownCardId: string): (entry: Entry) => void {
+export function useMessageActions(entry: Entry, own: boolean): () => void {
   const session = useSession();
   const { choose, confirm, toast } = useDialogs();
   const fail = (error: unknown): void => toast(messageOf(error));
 
-  async function remove(entry: Entry): Promise<void> {
+  async function remove(): Promise<void> {
     const message = isQueued(entry)
       ? "It has not been sent, and will be lost."
       : "Its text and files go for everyone. A note stays in its place.";
@@ -24,7 +24,7 @@ export function useMessageActions(ownCardId: string): (entry: Entry) => void {
     recordMessage(session, await unwrap(session.api.messages[":id"].$delete({ param: { id: entry.id } }), Message));
   }
 
-  return (entry) => {
+  return () => {
     const { text } = entry;
     haptics.longPress();
     choose("Message", [
@@ -33,11 +33,11 @@ export function useMessageActions(ownCardId: string): (entry: Entry) => void {
         icon: "copy",
         onPress: () => setStringAsync(text).then(() => toast("Copied"), fail),
       },
-      (isQueued(entry) || entry.senderCardId === ownCardId) && {
+      (own || isQueued(entry)) && {
         label: "Delete message",
         icon: "trash",
         danger: true,
-        onPress: () => remove(entry).catch(fail),
+        onPress: () => remove().catch(fail),
       },
     ]);
   };
