@@ -15,6 +15,10 @@ const contentsOf = (dataDir) =>
       .map((name) => [name, readFileSync(join(dataDir, name), "hex")]),
   );
 
+/** A channel's members come in no particular order. */
+const listed = async (caller, path) =>
+  (await caller.list(path)).map((item) => ({ ...item, memberIds: new Set(item.memberIds) }));
+
 test("a running server's backup restores into an empty folder, and only there", async () => {
   using folder = scratchFolder();
   const [original, backup, restored] = ["original", "backup", "restored"].map((name) => join(folder.path, name));
@@ -35,7 +39,7 @@ test("a running server's backup restores into an empty folder, and only there", 
   const bobThere = new Caller(second.url, bob.token);
   const lists = ["members", "channels", "topics"].map((list) => `/companies/${host.id}/${list}`);
   for (const path of ["/companies", `/channels/${channel.id}/messages`, ...lists]) {
-    expect(await bobThere.list(path)).toEqual(await bob.list(path));
+    expect(await listed(bobThere, path)).toEqual(await listed(bob, path));
   }
   expect(await bobThere.get((await bobThere.get(`/attachments/${file.id}`)).downloadUrl)).toBe("terms.txt");
 
