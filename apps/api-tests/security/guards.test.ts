@@ -9,7 +9,7 @@ import { upload } from "@partners/testkit/files";
 import { mailTo } from "@partners/testkit/mail";
 import { serverForFile } from "@partners/testkit/suite";
 
-const server = await serverForFile();
+const server = await serverForFile({ TRUSTED_PROXIES: "127.0.0.1" });
 const nobody = new Caller(server.url);
 const { host, team, ann } = await teamChat(server);
 const { host: serverHost, hostname, port } = new URL(server.url);
@@ -70,6 +70,16 @@ test("a body that a form on another site could send signs nobody in", async () =
 test("a common password is refused beside its field", async () => {
   const { status, body } = await nobody.call("POST", "/auth/signup", { email: "a@b.example", password: "Password1" });
   expect([status, body.error.fields]).toEqual([400, { password: expect.stringContaining("too common") }]);
+});
+
+test("guessing from one IPv6 network is throttled as one, and locks nobody else out", async () => {
+  const signInFrom = async (address, password) =>
+    (await nobody.call("POST", "/auth/login", { email: ann.email, password }, { "x-forwarded-for": address })).status;
+  await Promise.all(Array.from({ length: 10 }, (_, turn) => signInFrom(`2001:db8::${turn}`, "wrong")));
+  expect(await signInFrom("2001:db8::ffff", ann.password)).toBe(429);
+  for (const other of ["2001:db8:0:1::1", "::ffff:192.0.2.1", "fe80::1%eth0"]) {
+    expect(await signInFrom(other, ann.password)).toBe(200);
+  }
 });
 
 test("an oversized body is refused before a byte of it is sent", async () => {

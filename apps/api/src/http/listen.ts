@@ -2,6 +2,7 @@ import { BlockList, isIP } from "node:net";
 import { networkInterfaces } from "node:os";
 import { limits } from "@partners/contracts/limits";
 import type { Server } from "bun";
+import ipaddr from "ipaddr.js";
 import type { Settings } from "../settings";
 import { SetupError, setupStep } from "../system/setup-error";
 
@@ -51,6 +52,15 @@ export function reachableOrigin(listening: URL): string {
 
 const familyOf = (address: string): "ipv4" | "ipv6" => (isIP(address) === 6 ? "ipv6" : "ipv4");
 
+/** One IPv6 subscriber holds a whole /64, and could take a fresh address for every guess. */
+function subscriberOf(address: string): string {
+  const parsed = isIP(address) === 6 && ipaddr.isValid(address) && ipaddr.process(address);
+  if (!parsed) return address;
+  return parsed.kind() === "ipv4"
+    ? String(parsed)
+    : `${String(ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`))}/64`;
+}
+
 /** A request's address is the nearest hop that is not a trusted proxy: the client can forge whatever lies beyond. */
 export function addressReader(server: Server<unknown>, trustedProxies: string[]): (request: Request) => string {
   const trusted = new BlockList();
@@ -61,6 +71,6 @@ export function addressReader(server: Server<unknown>, trustedProxies: string[])
   return (request) => {
     const peer = server.requestIP(request)?.address ?? "unknown";
     const hops = [...(request.headers.get("x-forwarded-for")?.split(",") ?? []).map((hop) => hop.trim()), peer];
-    return hops.findLast((hop) => !isIP(hop) || !trusted.check(hop, familyOf(hop))) ?? peer;
+    return subscriberOf(hops.findLast((hop) => !isIP(hop) || !trusted.check(hop, familyOf(hop))) ?? peer);
   };
 }
