@@ -60,7 +60,7 @@ test("check 5: the e-mail 'abc@' blocks saving, with an inline error; phone numb
 
   await button(page, /Your card here/).click();
   await expect(visibleText(page, "Verify mei@supplier.example")).toBeVisible();
-  await button(page, /Country: United States/).click();
+  await button(page, /country: United States/).click();
   await page.getByRole("searchbox", { name: "Search countries" }).fill("tai");
   await checkScreen(page, "countries");
   await button(page, /Taiwan/).click();

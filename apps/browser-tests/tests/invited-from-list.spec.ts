@@ -8,7 +8,10 @@ import { button, checkScreen, expect, test } from "../support/fixtures";
 
 const CLI = fileURLToPath(new URL("../../cli/src/main.ts", import.meta.url));
 
-test("a spreadsheet row leads through its mail, a scanner, sign-up, Accept and the card to the workspace", async ({ server, openApp }, info) => {
+test("a spreadsheet row leads through its mail, a scanner, sign-up, Accept and the card to the workspace", async ({
+  server,
+  openApp,
+}, info) => {
   const host = await createCompany(server, "Alder Foods");
   await host.team("Packaging");
   const email = `${host.id}@supplier.example`.toLowerCase();
@@ -38,5 +41,7 @@ test("a spreadsheet row leads through its mail, a scanner, sign-up, Accept and t
   await button(page, "Save").click();
   await page.getByRole("tab", { name: "Members" }).click();
   await expect(page.getByRole("heading", { name: "Packaging · 1" })).toBeVisible();
-  expect(await host.list("/host/members")).toMatchObject([{ displayName: "Jörg Weiß", partyKind: "upstream-supplier" }]);
+  expect(await host.list("/host/members")).toMatchObject([
+    { displayName: "Jörg Weiß", partyKind: "upstream-supplier" },
+  ]);
 });

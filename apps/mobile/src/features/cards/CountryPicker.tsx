@@ -24,7 +24,11 @@ export function CountryPicker({ value, onChange }: Props): ReactElement {
   const { name, prefix } = describe(value);
   return (
     <>
-      <Touchable aria-label={`Country: ${name}, ${prefix}`} onPress={() => setOpen(true)} style={styles.button}>
+      <Touchable
+        aria-label={`${value} ${prefix}, country: ${name}`}
+        onPress={() => setOpen(true)}
+        style={styles.button}
+      >
         <Text variant="row">{`${value} ${prefix}`}</Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>

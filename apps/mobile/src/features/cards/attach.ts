@@ -1,22 +1,25 @@
 import type { Member, ProfileCard } from "@partners/contracts/cards";
 import type { Page } from "@partners/contracts/common";
-import type { InfiniteData } from "@tanstack/react-query";
+import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { throttle } from "es-toolkit/function";
 import { companyKey, refetch, type Session } from "../../session";
 
 const REFRESH_PAUSE_MS = 1000;
 
 function applyCard({ queryClient }: Session, card: ProfileCard): void {
-  const single = companyKey(card.companyId, "people", "card", card.id);
-  const list = companyKey(card.companyId, "people", "list");
+  function patch<Data>(queryKey: QueryKey, change: (data: Data) => Data): void {
+    const state = queryClient.getQueryState<Data>(queryKey);
+    // An answer that is still on its way may be older than this event.
+    if (state?.fetchStatus === "fetching") void refetch(queryClient, { queryKey });
+    // Writing to an outdated answer would mark it as fresh.
+    else if (state?.data && !state.isInvalidated) queryClient.setQueryData(queryKey, change(state.data));
+  }
   const changed = (member: Member): Member => (member.id === card.id ? { ...member, ...card } : member);
-  // An answer that is still on its way may be older than this event.
-  for (const queryKey of [single, list]) void refetch(queryClient, { queryKey, fetchStatus: "fetching" });
-  queryClient.setQueryData<Member | null>(single, (member) => (member ? changed(member) : undefined));
-  queryClient.setQueryData<InfiniteData<Page<Member>>>(
-    list,
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(changed) })) },
-  );
+  patch(companyKey(card.companyId, "people", "card", card.id), changed);
+  patch<InfiniteData<Page<Member>>>(companyKey(card.companyId, "people", "list"), (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map(changed) })),
+  }));
 }
 
 export function attachCards(session: Session): void {
