@@ -1,7 +1,7 @@
 const preset = require("jest-expo/jest-preset");
 
 const esmOnly =
-  "fast-check|pure-rand|@shopify/flash-list|lucide-react-native|rettime|until-async|@open-draft|hono|@hookform|unicode-segmenter";
+  "@shopify/flash-list|lucide-react-native|rettime|until-async|@open-draft|hono|@hookform|unicode-segmenter";
 
 module.exports = {
   preset: "jest-expo",

@@ -1,5 +1,6 @@
 import { expect, test } from "bun:test";
 import { Caller } from "@partners/testkit/caller";
+import { mailTo } from "@partners/testkit/mail";
 import { mailedToken } from "@partners/testkit/mailed-links";
 import { createCompany, signUp } from "@partners/testkit/people";
 import { serverForFile } from "@partners/testkit/suite";
@@ -82,6 +83,7 @@ test("a mailed reset works once and ends every session; an unknown address gets 
   expect([await forgot(person.email), await forgot(newAddress())]).toEqual([204, 204]);
   const token = await mailedToken(server, person.email, "reset");
   expect((await reset(token, "short")).status).toBe(400);
+  expect((await reset(token, "password")).body.error.fields.newPassword).toContain("too common");
 
   const passwords = ["first choice", "second choice"];
   const answers = await Promise.all(passwords.map((password) => reset(token, password)));
@@ -108,6 +110,7 @@ test("changing the password keeps this device and signs out the others", async (
     200, 401,
   ]);
   expect(await signIn(person.email, "a better one")).toBe(200);
+  expect((await mailTo(server, person.email)).subject).toBe("Your password for Partners changed");
 });
 
 test("devices are listed and signed out, by their owner alone", async () => {

@@ -31,3 +31,9 @@ export const signInMovedMail = (to: string): Mail =>
       "If that was not you, write to whoever runs your Partners server at once.",
     ],
   });
+
+export const passwordChangedMail = (to: string): Mail =>
+  mail(to, {
+    heading: "Your password for Partners changed",
+    paragraphs: ['If that was not you, choose "Forgot your password?" on the sign-in screen at once.'],
+  });

@@ -7,25 +7,29 @@ import { queueMail } from "../mail/outbox";
 import type { Parts } from "../parts";
 import type { Identity } from "../realtime/link";
 import { ownUser, withPassword } from "./access";
+import { refuseCommonPassword } from "./common-passwords";
 import { otherDevices } from "./devices";
 import { dropLinks, findLink, issueLink } from "./links";
-import { resetMail } from "./mails";
+import { passwordChangedMail, resetMail } from "./mails";
 import { hashPassword } from "./passwords";
 import { sessions, users } from "./schema";
 import { endSessions } from "./sessions";
+import type { UserRow } from "./views";
 
 const resetsFromAddress: RateRule = { name: "reset-address", points: 100, seconds: 60 * 60 };
 const resetsOfAccount: RateRule = { name: "reset-account", points: 5, seconds: 60 * 60 };
 
-async function setPassword(work: Work, userId: string, password: string): Promise<void> {
+async function setPassword(work: Work, { id: userId, email }: UserRow, password: string): Promise<void> {
+  await refuseCommonPassword("newPassword", password);
   const passwordHash = await hashPassword(password);
   await work.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await dropLinks(work, userId, "reset");
+  await queueMail(work, [passwordChangedMail(email)]);
 }
 
 export function changePassword(parts: Parts, identity: Identity, input: PasswordChangeInput): Promise<void> {
   return withPassword(parts, identity.userId, input.password, async (work, user) => {
-    await setPassword(work, user.id, input.newPassword);
+    await setPassword(work, user, input.newPassword);
     await endSessions(work, otherDevices(identity));
   });
 }
@@ -56,10 +60,10 @@ async function accountToReset(work: Work, token: string): Promise<string> {
 
 export function resetPassword(parts: Parts, { token, newPassword }: PasswordResetInput): Promise<void> {
   return transact(parts, async (work) => {
-    await ownUser(work, await accountToReset(work, token), "lock");
+    const user = await ownUser(work, await accountToReset(work, token), "lock");
     // Read again under the lock: another request may have spent the link meanwhile.
-    const userId = await accountToReset(work, token);
-    await setPassword(work, userId, newPassword);
-    await endSessions(work, eq(sessions.userId, userId));
+    await accountToReset(work, token);
+    await setPassword(work, user, newPassword);
+    await endSessions(work, eq(sessions.userId, user.id));
   });
 }
