@@ -1,4 +1,4 @@
-import { messageOf, Refusal } from "@partners/client/errors";
+import { messageOf, Refusal, Unreachable } from "@partners/client/errors";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { radius, space, themedStyles, useColors } from "../theme";
@@ -47,7 +47,7 @@ export function Loading(): ReactElement {
 }
 
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; isPaused: boolean; refetch: () => unknown };
+  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
   /** What to say when the server answers 404, even if a copy is cached. */
   missing?: string;
   children: (data: Data) => ReactNode;
@@ -55,15 +55,14 @@ interface QueryViewProps<Data> {
 
 /** Shows a query's data, cached data included, or else why there is none. */
 export function QueryView<Data>({ query, missing, children }: QueryViewProps<Data>): ReactNode {
-  const { data, error, isPaused, refetch } = query;
+  const { data, error, refetch } = query;
   if (error instanceof Refusal && error.status === 404) {
     return <EmptyState icon="lock" message={missing ?? "This is no longer available."} />;
   }
   if (data !== undefined) return children(data);
-  if (isPaused) return <EmptyState icon="wifi-off" message="This will load when you are back online." />;
   if (!error) return <Loading />;
   return (
-    <EmptyState icon="circle-alert" message={messageOf(error)} action={{ label: "Try again", onPress: refetch }} />
+    <EmptyState icon={error instanceof Unreachable ? "wifi-off" : "circle-alert"} message={messageOf(error)} action={{ label: "Try again", onPress: refetch }} />
   );
 }
 

@@ -115,3 +115,19 @@ test("a company left while the device was off takes its lists, drafts, notificat
   expect(await storedText()).toMatch(/draft for acme/);
   expect([titles(phone.shown), titles(phone.scheduled)]).toEqual([["Acme: Sam"], []]);
 });
+
+test("losing a team drops that company's stored lists and notifications, and keeps its drafts", async () => {
+  standIn.companies = [aCompany("Acme")];
+  const { session } = await launchSignedIn();
+  session.queryClient.setQueryData(companyKey("acme", "notes"), "list of the team");
+  await session.storage.company("acme").set("note", "a draft");
+  notifierOf(session).notify(notice("acme"));
+  await Promise.all([session.cache.save(), notifierOf(session).settled()]);
+  expect(await storedText()).toContain("list of the team");
+
+  standIn.companies = [aCompany("Acme", { teams: [{ id: "press", name: "Press" }] })];
+  act(() => standIn.bus.emit({ type: "access.changed", companyId: "acme", lostTeamIds: ["team-acme"] }));
+  await waitFor(async () => expect(await storedText()).not.toContain("list of the team"));
+  expect(await storedText()).toContain("a draft");
+  expect(phone.shown.size).toBe(0);
+});
