@@ -19,7 +19,7 @@ const screens = [
   { name: "Workspace", access: "member", screen: WorkspaceScreen },
 ].map(({ name, access, screen }) => ({
   name,
-  component: ({ route: { params } }: { route: { params?: object } }): ReactElement => {
+  RouteScreen: ({ route: { params } }: { route: { params?: object } }): ReactElement => {
     // `Routes` has checked each screen against its own parameters.
     const content = createElement(screen as ComponentType<object>, params);
     return access === "member" ? <CompanyGate {...InCompany.parse(params)}>{content}</CompanyGate> : content;
@@ -46,8 +46,8 @@ export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
       )}
       {screens
         .filter(({ name }) => isOpenTo(name, signedIn))
-        .map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        .map(({ name, RouteScreen }) => (
+          <Stack.Screen key={name} name={name} component={RouteScreen} />
         ))}
     </Stack.Navigator>
   );

@@ -62,7 +62,11 @@ export function QueryView<Data>({ query, missing, children }: QueryViewProps<Dat
   if (data !== undefined) return children(data);
   if (!error) return <Loading />;
   return (
-    <EmptyState icon={error instanceof Unreachable ? "wifi-off" : "circle-alert"} message={messageOf(error)} action={{ label: "Try again", onPress: refetch }} />
+    <EmptyState
+      icon={error instanceof Unreachable ? "wifi-off" : "circle-alert"}
+      message={messageOf(error)}
+      action={{ label: "Try again", onPress: refetch }}
+    />
   );
 }
 
