@@ -43,10 +43,10 @@ const minutesToReminders = () =>
 test("a meeting moved twice has one reminder, at its last time, and none once declined", async () => {
   standIn.companies = [aCompany("Acme")];
   const { session } = await launchSignedIn();
-  for (const meeting of [aMeeting(60, 0), aMeeting(180, 2), aMeeting(120, 1)]) await hear(meeting);
+  for (const meeting of [aMeeting(60, 0), aMeeting(180, 2), aMeeting(120, 1)]) hear(meeting);
   await waitFor(() => expect(minutesToReminders()).toEqual([170]));
 
-  await hear(aMeeting(180, 3, { answers: { "card-acme": "no" } }));
+  hear(aMeeting(180, 3, { answers: { "card-acme": "no" } }));
   await notifierOf(session).settled();
   await waitFor(() => expect(minutesToReminders()).toEqual([]));
 });
@@ -54,10 +54,10 @@ test("a meeting moved twice has one reminder, at its last time, and none once de
 test("leaving a company takes its meetings and reminders off the device", async () => {
   standIn.companies = [aCompany("Acme")];
   await launchSignedIn();
-  await hear(aMeeting(60, 0));
+  hear(aMeeting(60, 0));
   await waitFor(async () => expect(await storedText()).toContain("Price review"));
   standIn.companies = [];
-  await act(() => standIn.bus.emit({ type: "company.left", companyId: "acme", companyName: "Acme", removed: false }));
+  act(() => standIn.bus.emit({ type: "company.left", companyId: "acme", companyName: "Acme", removed: false }));
   await waitFor(async () => expect(await storedText()).not.toContain("Price review"));
   expect(minutesToReminders()).toEqual([]);
 });
