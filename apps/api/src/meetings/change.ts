@@ -6,7 +6,8 @@ import { transact, type Work } from "../db/work";
 import type { Parts } from "../parts";
 import { lockMeetings, peopleInRoom, peopleInvited } from "./access";
 import { commandEngine, planOf } from "./engine-commands";
-import { meetings, type MeetingRow } from "./schema";
+import { placeOf } from "./place";
+import { attendees, meetings, type MeetingRow } from "./schema";
 import { hasLapsed, nextDue, seatOf, settle, type Caps, type SeatState } from "./seating";
 import { roomView, viewMeeting } from "./views";
 
@@ -74,6 +75,8 @@ export async function changeMeeting(
   after.revision += 1;
   const { id, companyId, teamId: _teamId, ...columns } = after;
   await work.db.update(meetings).set(columns).where(eq(meetings.id, id));
+  const place = placeOf(after);
+  if (place !== placeOf(before)) await work.db.update(attendees).set({ place }).where(eq(attendees.meetingId, id));
 
   for (const serverId of new Set([before.serverId, after.serverId])) {
     if (serverId) work.afterCommit((parts) => commandEngine(parts, serverId, planOf(after, serverId)));

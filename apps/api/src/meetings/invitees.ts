@@ -2,12 +2,15 @@ import { and, eq, sql } from "drizzle-orm";
 import { isAnyOf, textArray } from "../db/columns";
 import type { Work } from "../db/work";
 import { ownersOfCards } from "../memberships/audience";
+import { placeOf } from "./place";
 import { attendees, type MeetingRow } from "./schema";
 
-export async function invite(work: Work, meetingIds: readonly string[], cardIds: readonly string[]): Promise<void> {
+export async function invite(work: Work, rows: readonly MeetingRow[], cardIds: readonly string[]): Promise<void> {
+  const [ids, places] = [rows.map(({ id }) => id), rows.map((row) => String(placeOf(row)))];
   await work.db.execute(sql`
-    insert into ${attendees} (meeting_id, card_id)
-    select meeting_id, card_id from unnest(${textArray(meetingIds)}) meeting_id, unnest(${textArray(cardIds)}) card_id
+    insert into ${attendees} (meeting_id, place, card_id)
+    select meeting.id, meeting.place::bigint, card_id
+    from unnest(${textArray(ids)}, ${textArray(places)}) meeting(id, place), unnest(${textArray(cardIds)}) card_id
     on conflict do nothing`);
 }
 

@@ -1,20 +1,18 @@
 import { Id, type Page } from "@partners/contracts/common";
 import type { Meeting, MeetingQuery } from "@partners/contracts/meetings";
-import { and, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 import * as z from "zod";
 import { cards } from "../cards/schema";
 import { readCursor, toPage } from "../http/paging";
 import { ownCard } from "../memberships/access";
 import type { Parts } from "../parts";
 import { ownMeeting } from "./access";
+import { FIRST_PAST_PLACE, placeOf } from "./place";
 import { attendees, meetings } from "./schema";
 import { meetingView, viewMeeting, withInvitees } from "./views";
 
-const startMs = sql`(extract(epoch from ${meetings.startAt}) * 1000)::bigint`;
-/** Meetings to come count up from their start. Past ones follow them, counting down from a far larger number. */
-const place = sql`case when ${meetings.dueAt} is null then 1000000000000000 - ${startMs} else ${startMs} end`;
 const PlaceCursor = z.tuple([z.int(), Id]);
-const periods = { upcoming: isNotNull(meetings.dueAt), past: isNull(meetings.dueAt) };
+const periods = { upcoming: lt(attendees.place, FIRST_PAST_PLACE), past: gte(attendees.place, FIRST_PAST_PLACE) };
 
 /** The person's meetings in one company, or in all. */
 export async function listMeetings(
@@ -25,24 +23,31 @@ export async function listMeetings(
 ): Promise<Page<Meeting>> {
   const card = companyId === undefined ? undefined : await ownCard(parts, userId, companyId);
   const after = readCursor(query.cursor, PlaceCursor);
-  const rows = await parts.db
-    .select({ ...withInvitees, place: sql`${place}`.mapWith(Number) })
-    .from(cards)
-    .innerJoin(attendees, eq(attendees.cardId, cards.id))
-    .innerJoin(meetings, eq(meetings.id, attendees.meetingId))
+  const nextOfCard = parts.db
+    .select({ meetingId: attendees.meetingId, place: attendees.place })
+    .from(attendees)
     .where(
       and(
-        card ? eq(cards.id, card.id) : eq(cards.userId, userId),
+        eq(attendees.cardId, cards.id),
         query.when && periods[query.when],
-        after && sql`(${place}, ${meetings.id}) > (${after[0]}::bigint, ${after[1]})`,
+        after && sql`(${attendees.place}, ${attendees.meetingId}) > (${after[0]}::bigint, ${after[1]})`,
       ),
     )
-    .orderBy(place, meetings.id)
+    .orderBy(attendees.place, attendees.meetingId)
+    .limit(query.limit + 1)
+    .as("next_of_card");
+  const rows = await parts.db
+    .select(withInvitees)
+    .from(cards)
+    .crossJoinLateral(nextOfCard)
+    .innerJoin(meetings, eq(meetings.id, nextOfCard.meetingId))
+    .where(card ? eq(cards.id, card.id) : eq(cards.userId, userId))
+    .orderBy(nextOfCard.place, nextOfCard.meetingId)
     .limit(query.limit + 1);
   return toPage(
     rows,
     query.limit,
-    (row) => [row.place, row.meeting.id],
+    ({ meeting }) => [placeOf(meeting), meeting.id],
     (row) => meetingView(parts, row),
   );
 }

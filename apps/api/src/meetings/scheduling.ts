@@ -75,7 +75,7 @@ export async function createMeeting(
     });
     const created = await work.db.insert(meetings).values(planned).returning();
     const ids = created.map(({ id }) => id);
-    await invite(work, ids, [card.id, ...invitees]);
+    await invite(work, created, [card.id, ...invitees]);
     for (const id of ids) await announceMeeting(work, id);
     if (startAt) await mailMeetings(work, "invited", created, invitees);
     return viewMeeting(work, only(ids));
@@ -107,7 +107,7 @@ export async function editMeeting(
       ? new Set(await chosenInvitees(work, meeting.teamId, meeting.hostCardId, inviteeCardIds))
       : former;
     const [added, dropped] = [invitees.difference(former), former.difference(invitees)];
-    await invite(work, [meetingId], [...added]);
+    await invite(work, [meeting], [...added]);
     await uninvite(work, meeting, [...dropped]);
     // An answer was given for the old time.
     if (isMoved) await work.db.update(attendees).set({ answer: null }).where(eq(attendees.meetingId, meetingId));

@@ -1,6 +1,6 @@
 import type { Answer, MeetingState } from "@partners/contracts/meetings";
 import { sql } from "drizzle-orm";
-import { index, integer, jsonb, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { bigint, index, integer, jsonb, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 import { cardReference } from "../cards/schema";
 import { companyReference } from "../companies/schema";
 import { id, moment } from "../db/columns";
@@ -58,8 +58,10 @@ export const meetingReference = () =>
 /** The host and the invitees: all for whom the meeting exists. */
 export const attendees = pgTable(
   "attendees",
-  { meetingId: meetingReference(), cardId: cardReference(), answer: text().$type<Answer>() },
-  (table) => [primaryKey({ columns: [table.meetingId, table.cardId] }), index().on(table.cardId, table.meetingId)],
+  { meetingId: meetingReference(), cardId: cardReference(), answer: text().$type<Answer>(),
+/** The meeting's place in lists, copied here so that one index serves a card's page. */
+place: bigint({ mode: "number" }).notNull() },
+  (table) => [primaryKey({ columns: [table.meetingId, table.cardId] }), index().on(table.cardId, table.place, table.meetingId)],
 );
 
 /** A server that carries rooms shows here, by the database's clock, that it is alive. */
