@@ -179,6 +179,7 @@ CREATE TABLE "attendees" (
 	"meeting_id" text NOT NULL,
 	"card_id" text NOT NULL,
 	"answer" text,
+	"place" bigint NOT NULL,
 	CONSTRAINT "attendees_meeting_id_card_id_pk" PRIMARY KEY("meeting_id","card_id")
 );
 --> statement-breakpoint
@@ -342,7 +343,7 @@ CREATE INDEX "invitations_member_card_id_index" ON "invitations" USING btree ("m
 CREATE INDEX "invitations_remind_at_index" ON "invitations" USING btree ("remind_at") WHERE "invitations"."remind_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_company_id_idempotency_key_index" ON "invitations" USING btree ("company_id","idempotency_key") WHERE "invitations"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "redemptions_code_index" ON "redemptions" USING btree ("code");--> statement-breakpoint
-CREATE INDEX "attendees_card_id_meeting_id_index" ON "attendees" USING btree ("card_id","meeting_id");--> statement-breakpoint
+CREATE INDEX "attendees_card_id_place_meeting_id_index" ON "attendees" USING btree ("card_id","place","meeting_id");--> statement-breakpoint
 CREATE INDEX "meetings_team_id_index" ON "meetings" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "meetings_series_id_index" ON "meetings" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "meetings_due_at_index" ON "meetings" USING btree ("due_at") WHERE "meetings"."due_at" is not null;--> statement-breakpoint

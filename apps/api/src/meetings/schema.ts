@@ -58,10 +58,17 @@ export const meetingReference = () =>
 /** The host and the invitees: all for whom the meeting exists. */
 export const attendees = pgTable(
   "attendees",
-  { meetingId: meetingReference(), cardId: cardReference(), answer: text().$type<Answer>(),
-/** The meeting's place in lists, copied here so that one index serves a card's page. */
-place: bigint({ mode: "number" }).notNull() },
-  (table) => [primaryKey({ columns: [table.meetingId, table.cardId] }), index().on(table.cardId, table.place, table.meetingId)],
+  {
+    meetingId: meetingReference(),
+    cardId: cardReference(),
+    answer: text().$type<Answer>(),
+    /** The meeting's place in lists, copied here so that one index serves a card's page. */
+    place: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.meetingId, table.cardId] }),
+    index().on(table.cardId, table.place, table.meetingId),
+  ],
 );
 
 /** A server that carries rooms shows here, by the database's clock, that it is alive. */
