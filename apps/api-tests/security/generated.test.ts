@@ -1,4 +1,4 @@
-import { expect, spyOn, test } from "bun:test";
+import { beforeEach, expect, spyOn, test } from "bun:test";
 import { ClientEvent } from "@partners/contracts/events";
 import { Caller } from "@partners/testkit/caller";
 import { signUp } from "@partners/testkit/people";
@@ -6,10 +6,11 @@ import { serverForFile } from "@partners/testkit/suite";
 import sharp from "sharp";
 import * as z from "zod";
 import { furnishCompany } from "../isolation/world";
-import { samples, toJson } from "./inputs";
+import { edgeCursors, samples, toJson } from "./inputs";
 
 const server = await serverForFile({ RATE_LIMITS: "off", WEBHOOK_PRIVATE_ADDRESSES: "allow" });
 const loggedFaults = spyOn(server.parts.log, "error");
+beforeEach(() => loggedFaults.mockClear());
 const receiver = Bun.serve({ hostname: "127.0.0.1", port: 0, fetch: () => new Response() });
 receiver.unref();
 const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
@@ -111,6 +112,9 @@ async function tryRoutes(chosen) {
   for (const route of chosen) {
     const known = { ...world.known, id: world.idAfter[/(\w+)\/\{id\}/.exec(route.path)?.[1]] };
     const inputs = (await samples(requestSchema(route), known)).filter((input) => input?.constructor === Object);
+    if (route.parameters?.some(({ name }) => name === "cursor")) {
+      inputs.push(...edgeCursors.map((cursor) => ({ id: [known.id].flat()[0], cursor })));
+    }
     // Passwords are hashed slowly on purpose.
     const few = /password/i.test(JSON.stringify(route.requestBody ?? "")) || !(route.parameters ?? route.requestBody);
     const statuses = await Promise.all(

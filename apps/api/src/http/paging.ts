@@ -4,7 +4,8 @@ import * as z from "zod";
 import { invalid } from "./refusal";
 
 export const NameCursor = z.tuple([freeText("A name", 1000), Id]);
-export const TimeCursor = z.tuple([TimestampInput, Id]);
+/** The time is written anew, since PostgreSQL refuses some offsets and fractions that ISO 8601 allows. */
+export const TimeCursor = z.tuple([TimestampInput.transform((time) => new Date(time).toISOString()), Id]);
 
 /** The sort key of the last row of the previous page. */
 export function readCursor<Key>(cursor: string | undefined, shape: z.ZodType<Key>): Key | undefined {
