@@ -80,7 +80,7 @@ function malformed(schema, name) {
  * Values for a JSON schema, of which each part is odd `oddness` times in twenty.
  * `known` has real values by field name, so that a request gets past the look-ups and into the work.
  */
-export function inputFor(schema, name, known, oddness) {
+function inputFor(schema, name, known, oddness) {
   return fc.oneof(
     { weight: 3 * (20 - oddness), arbitrary: wellFormed(schema, name, known, oddness) },
     { weight: name === "cursor" ? 600 : 2 * oddness, arbitrary: malformed(schema, name) },
