@@ -3,7 +3,7 @@ import { Account } from "@partners/contracts/accounts";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { accountKey, type Session, useSession, useSessionState } from "../../session";
 
-export const ACCOUNT = accountKey("sign-in", "addresses");
+const ACCOUNT = accountKey("sign-in", "addresses");
 
 /** Has no data while the screen is shared: the sign-in address is for its owner's eyes only. */
 export function useAccount(): UseQueryResult<Account | null> {
