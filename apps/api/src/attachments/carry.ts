@@ -10,7 +10,6 @@ import { attachmentView } from "./views";
 
 /** A message, topic or reply: in a team, or between the two cards of a direct chat. */
 export interface Carrier {
-  kind?: "message" | "topic" | "reply";
   id: string;
   teamId?: string;
   cardIds?: string[];

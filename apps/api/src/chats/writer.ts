@@ -16,6 +16,7 @@ import { storeStatement, type Submission } from "./store";
 import { messageView } from "./views";
 
 const BATCH_SIZE = 256;
+const LANES = 4;
 
 interface Waiting {
   submission: Submission;
@@ -50,7 +51,6 @@ const storeWithFiles = (parts: Parts, submission: Submission): Promise<Array<Out
     const card = await ownCard(work, submission.userId, message.companyId);
     const readers = teamId ? { teamId } : { cardIds: pair ?? [] };
     message.attachments = await attachTo(work, card, message.attachmentIds, {
-      kind: "message",
       id: message.id,
       ...readers,
     });
@@ -141,14 +141,20 @@ class Writer {
   }
 }
 
-const writerOf = (parts: Parts): Writer => new Writer(parts);
+const writersOf = (parts: Parts): Writer[] => Array.from({ length: LANES }, () => new Writer(parts));
 
-export const finishWriting = (parts: Parts): Promise<void> => parts.once(writerOf).finish();
+/** A channel keeps to one lane, which keeps its order. One lane delivers while another waits for the disk. */
+const writerOf = (parts: Parts, channelId: string): Writer =>
+  only(parts.once(writersOf).slice(Bun.hash.crc32(channelId) % LANES));
+
+export async function finishWriting(parts: Parts): Promise<void> {
+  await Promise.all(parts.once(writersOf).map((writer) => writer.finish()));
+}
 
 export async function sendMessage(parts: Parts, link: Link, frame: MessageSend): Promise<void> {
   const { userId } = link;
   const { channelId, clientId } = frame;
-  const message = await parts.once(writerOf).write({
+  const message = await writerOf(parts, channelId).write({
     // One unique index thus serves both finding a message and recognising its retry.
     id: digest(`${userId}/${channelId}/${clientId}`).slice(0, 30),
     userId,
