@@ -26,7 +26,7 @@ export function Screen({ layout = "fill", footer, children, ...header }: Props):
     >
       <Header {...header} />
       {layout === "fill" ? (
-        <View style={styles.fill}>{children}</View>
+        <Column style={[styles.fill, !footer && styles.unbounded]}>{children}</Column>
       ) : (
         <KeyboardAwareScrollView
           enabled={!footer}
@@ -49,6 +49,7 @@ export function Screen({ layout = "fill", footer, children, ...header }: Props):
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
+  unbounded: { maxWidth: "100%" },
   grow: { flexGrow: 1 },
   form: { padding: space.lg, gap: space.lg },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },

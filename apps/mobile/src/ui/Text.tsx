@@ -14,9 +14,22 @@ export function Text({ variant = "body", color = "text", bold, center, style, ..
   return (
     <NativeText
       {...props}
-      style={[styles[variant], { color: colors[color] }, bold && styles.bold, center && styles.center, style]}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        props.numberOfLines !== undefined && styles.label,
+        bold && styles.bold,
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typeScale, bold: { fontWeight: "700" }, center: { textAlign: "center" } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  // A name in a right-to-left script stays beside its picture. Running text follows its own direction.
+  label: { textAlign: "left" },
+  bold: { fontWeight: "700" },
+  center: { textAlign: "center" },
+});

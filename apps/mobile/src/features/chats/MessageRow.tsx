@@ -99,7 +99,7 @@ export const MessageRow = memo(function MessageRow({ entry, lead, own }: Props):
                   {sender.title}
                 </Text>
               ) : null}
-              <Text variant="meta" color="muted">
+              <Text variant="meta" color="muted" style={styles.time}>
                 {formatTime(entry.sentAt)}
               </Text>
             </Row>
@@ -145,6 +145,7 @@ const useStyles = themedStyles((colors) => ({
   heading: { alignItems: "baseline" },
   name: { maxWidth: "65%" },
   shrink: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   deleted: { fontStyle: "italic" },
   delivery: { width: space.xl, alignItems: "flex-end", justifyContent: "flex-end", paddingBottom: 3 },
   unseen: { opacity: 0, pointerEvents: "none" },

@@ -26,7 +26,7 @@ export function PostRow({ post, nested, onActions }: Props): ReactElement {
           <Text bold numberOfLines={1}>
             {author.displayName || " "}
           </Text>
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" numberOfLines={3}>
             {facts.filter(Boolean).join(" · ")}
           </Text>
         </View>
