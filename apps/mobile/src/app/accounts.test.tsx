@@ -62,10 +62,12 @@ describe("tokens", () => {
     standIn.companies = [aCompany("Acme")];
     const { session } = await launchSignedIn();
     standIn.accessTokens.clear();
-    serve(http.post("*/auth/refresh", () => new HttpResponse(null, { status: 503 }), { once: true }));
+    let failing = true;
+    serve(http.post("*/auth/refresh", () => (failing ? new HttpResponse(null, { status: 503 }) : undefined)));
     await act(() => reloadCompanies(session));
     await screen.findByText(/You're offline/);
     expect(screen.getByText("Acme")).toBeOnTheScreen();
+    failing = false;
     await waitFor(() => expect(screen.queryByText(/You're offline/)).toBeNull());
   });
 
