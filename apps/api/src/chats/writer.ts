@@ -16,7 +16,7 @@ import { storeStatement, type Submission } from "./store";
 import { messageView } from "./views";
 
 const BATCH_SIZE = 256;
-const LANES = 4;
+const LANES = 2;
 
 interface Waiting {
   submission: Submission;
