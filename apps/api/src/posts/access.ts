@@ -18,12 +18,16 @@ export interface TopicAccess {
   unread: boolean;
 }
 
+/** A subquery, since as a join the planner may walk the whole team to find the card. */
+const cardAtTopic = (userId: string): SQL =>
+  sql`(select id from ${cards} own where own.user_id = ${userId} and own.company_id = ${topics.companyId})`;
+
 const topicsOf = ({ db }: Parts, userId: string, matching: SQL) =>
   db
     .select({ topic: topics, card: cards, unread: isUnread })
     .from(topics)
-    .innerJoin(cards, and(eq(cards.companyId, topics.companyId), eq(cards.userId, userId)))
-    .innerJoin(teamMembers, and(eq(teamMembers.teamId, topics.teamId), eq(teamMembers.cardId, cards.id)))
+    .innerJoin(teamMembers, and(eq(teamMembers.teamId, topics.teamId), eq(teamMembers.cardId, cardAtTopic(userId))))
+    .innerJoin(cards, eq(cards.id, teamMembers.cardId))
     .where(matching);
 
 export const readableTopic = async (parts: Parts, userId: string, topicId: string): Promise<TopicAccess> =>

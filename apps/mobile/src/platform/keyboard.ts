@@ -1,1 +1,3 @@
 export { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+export const dismissOnScroll = "on-drag";

@@ -1,3 +1,4 @@
+import { dismissOnScroll } from "../../platform/keyboard";
 import type { Member } from "@partners/contracts/cards";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useState } from "react";
@@ -52,11 +53,13 @@ function MemberList({ members, search, onClear }: ListProps): ReactElement {
   }
   return (
     <FlashList
+      // Results start at the top.
+      key={`${teamId} ${search}`}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={dismissOnScroll}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom }}
       renderItem={({ item }) =>
