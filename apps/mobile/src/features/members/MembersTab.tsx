@@ -1,10 +1,10 @@
-import { dismissOnScroll } from "../../platform/keyboard";
 import type { Member } from "@partners/contracts/cards";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppNavigation } from "../../navigation";
+import { dismissOnScroll } from "../../platform/keyboard";
 import { useCompany, useTeamFilter } from "../../session";
 import { space } from "../../theme";
 import { Avatar, Capsule, EmptyState, ListRow, matches, QueryView, SearchField, SectionHeader, Text } from "../../ui";
