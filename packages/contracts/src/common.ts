@@ -3,6 +3,9 @@ import { limits } from "./limits";
 
 export const Id = z.string("An id is required").regex(/^[\w-]{1,64}$/, "This is not an id");
 
+/** A place in a channel, a topic or a whiteboard, counted from 1. 0 is before the first. */
+export const Seq = z.int32().min(0);
+
 /** A moment as the server writes it: ISO 8601 in UTC. */
 export const Timestamp = z.string().meta({ format: "date-time" });
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { Attachment, AttachmentIds } from "./attachments";
-import { Id, PageQuery, Timestamp } from "./common";
+import { Id, PageQuery, Seq, Timestamp } from "./common";
 import { limits } from "./limits";
 import { freeText, hasVisibleCharacter, requiredLine } from "./text";
 
@@ -34,10 +34,6 @@ export type ReplyChange = z.infer<typeof ReplyChange>;
 export const TopicQuery = PageQuery.extend({ teamId: Id.optional() });
 export type TopicQuery = z.infer<typeof TopicQuery>;
 
-export const Seq = z
-  .int()
-  .min(0)
-  .max(2 ** 31 - 1);
 export const TopicReadInput = z.object({ seq: Seq.optional().describe("What was on screen. Without it, everything") });
 
 const post = {

@@ -22,22 +22,29 @@ interface ChannelAccess {
   companyId: string;
   cardId: string;
   writable: boolean;
-  audience: string[];
 }
 
+const accessFields = { companyId: channels.companyId, cardId: channelMembers.cardId, writable: isWritable };
+
 const accessQuery = ({ db }: Parts) =>
+  db.select(accessFields).from(channelMembers).innerJoin(channels, isOwnChannel).prepare("channel_access");
+
+const audienceQuery = ({ db }: Parts) =>
   db
-    .select({
-      companyId: channels.companyId,
-      cardId: channelMembers.cardId,
-      writable: isWritable,
-      audience: audienceOf(sql`channels.id`),
-    })
+    .select({ ...accessFields, audience: audienceOf(sql`channels.id`) })
     .from(channelMembers)
     .innerJoin(channels, isOwnChannel)
-    .prepare("channel_access");
+    .prepare("channel_audience");
 
-export async function ownChannel(parts: Parts, userId: string, channelId: string): Promise<ChannelAccess> {
-  const [access] = await parts.once(accessQuery).execute({ userId, channelId });
-  return found(access, "Chat");
+export async function channelAccess(parts: Parts, userId: string, channelId: string): Promise<ChannelAccess> {
+  return found((await parts.once(accessQuery).execute({ userId, channelId }))[0], "Chat");
+}
+
+/** For a caller that goes on to publish. The audience costs as much as the team is large. */
+export async function ownChannel(
+  parts: Parts,
+  userId: string,
+  channelId: string,
+): Promise<ChannelAccess & { audience: string[] }> {
+  return found((await parts.once(audienceQuery).execute({ userId, channelId }))[0], "Chat");
 }

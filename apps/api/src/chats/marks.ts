@@ -1,10 +1,10 @@
 import type { ReadMark } from "@partners/contracts/chats";
-import { Id, type Page, type PageQuery } from "@partners/contracts/common";
+import { Id, Seq, type Page, type PageQuery } from "@partners/contracts/common";
 import { and, desc, eq, gt, lt, sql } from "drizzle-orm";
 import * as z from "zod";
 import { readCursor, toPage } from "../http/paging";
 import type { Parts } from "../parts";
-import { ownChannel } from "./access";
+import { channelAccess, ownChannel } from "./access";
 import { channelMembers, channels } from "./schema";
 
 export async function announceTyping(parts: Parts, userId: string, channelId: string): Promise<void> {
@@ -38,7 +38,7 @@ export async function markRead(parts: Parts, userId: string, channelId: string, 
     parts.hub.publish(writable ? audience : [userId], { type: "read", companyId, channelId, cardId, ...moved });
 }
 
-const MarkCursor = z.tuple([z.int32(), Id]);
+const MarkCursor = z.tuple([Seq, Id]);
 
 /** Furthest first. */
 export async function listReadMarks(
@@ -47,7 +47,7 @@ export async function listReadMarks(
   channelId: string,
   query: PageQuery,
 ): Promise<Page<ReadMark>> {
-  const { writable } = await ownChannel(parts, userId, channelId);
+  const { writable } = await channelAccess(parts, userId, channelId);
   const after = readCursor(query.cursor, MarkCursor);
   const { cardId, readSeq: seq } = channelMembers;
   const rows = await parts.db

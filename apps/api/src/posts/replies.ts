@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from "@partners/contracts/common";
-import { Seq, type Reply, type ReplyChange, type ReplyInput } from "@partners/contracts/posts";
+import { Seq, type Page, type PageQuery } from "@partners/contracts/common";
+import type { Reply, ReplyChange, ReplyInput } from "@partners/contracts/posts";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import { attachmentsOf, attachTo, detach } from "../attachments/carry";
 import { only } from "../db/columns";
