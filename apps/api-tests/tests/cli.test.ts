@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { readList } from "@partners/cli/lists/read-list";
 import { createCompany } from "@partners/testkit/people";
+import { runCli } from "@partners/testkit/process";
 import { serverForFile } from "@partners/testkit/suite";
 import { strToU8, zipSync } from "fflate";
 
@@ -17,13 +18,10 @@ async function file(content) {
   return path;
 }
 
-async function partners(key, ...args) {
-  const child = Bun.spawn([process.execPath, join(import.meta.dirname, "../../cli/src/main.ts"), ...args], {
-    env: { ...process.env, PARTNERS_URL: server.url, PARTNERS_KEY: key },
-    stderr: "pipe",
-  });
-  return { out: await child.stdout.text(), err: await child.stderr.text(), code: await child.exited };
-}
+const partners = (key, ...args) => runCli(args, { PARTNERS_URL: server.url, PARTNERS_KEY: key });
+
+const inviteFrom = (host, list, ...args) =>
+  partners(host.token, "invite", "--from", list, "--inviter", "Robin", "--create-teams", ...args);
 
 function workbook(rows) {
   const cell = (text, column, row) => `<c r="${"ABCD"[column]}${row + 1}" t="inlineStr"><is><t>${text}</t></is></c>`;
@@ -73,6 +71,21 @@ test.each([
 });
 
 test.each([
+  ["Big5", "b3afa9c9a767", "陳怡君"],
+  ["GBK", "d5d4c0f6bbaa", "赵丽华"],
+  ["Shift_JIS", "8db293a12091be9859", "佐藤 太郎"],
+  ["EUC-KR", "b1e8b9cec1d8", "김민준"],
+  ["windows-1250", "5a64656eec6b2052f99e69e86b61", "Zdeněk Růžička"],
+  ["windows-1251", "c8e2e0ed20cfe5f2f0eee2", "Иван Петров"],
+])("reads a short list in %s", async (guessedEncoding, hex, name) => {
+  const path = await file(
+    Buffer.concat([Buffer.from("Email,Teams,Name\na@b.example,Design,"), Buffer.from(`${hex}0a`, "hex")]),
+  );
+  expect(await readList(path, {}, [])).toMatchObject({ rows: [{ name }], guessedEncoding });
+});
+
+test.each([
+  ["Name,Email,Teams\nRen\uFFFD,a@b.example,Design\n", "Row 2 has characters that cannot be read"],
   ["Email,Teams\na@b.example,Design,Freight\n", 'Row 2: "Freight" is in a column without a header'],
   ["Email,Work email,Teams\n", "mean the same"],
   ['Email,Teams\na@b.example,"Design\nc@d.example,Freight\n', "Row 2 has a quotation mark"],
@@ -97,18 +110,9 @@ test("a firm's name is one team", async () => {
 test("a list with a bad row creates nothing, and says where", async () => {
   const host = await createCompany(server, "Northwind");
   const list = await file(`${CLEAN}Kim,kim@,Friend,Design\n`);
-  const { out, code } = await partners(
-    host.token,
-    "invite",
-    "--from",
-    list,
-    "--inviter",
-    "Robin",
-    "--create-teams",
-    "--json",
-  );
+  const { stdout, code } = await inviteFrom(host, list, "--json");
   expect(code).toBe(1);
-  expect(JSON.parse(out).rows).toMatchObject([
+  expect(JSON.parse(stdout).rows).toMatchObject([
     { outcome: "would-invite" },
     { row: 3, outcome: "error", errors: { email: expect.any(String), partyKind: expect.any(String) } },
   ]);
@@ -121,20 +125,8 @@ test("a list makes teams with staff in them and a mail merge without formulas", 
   await host.patch(`/host/members/${staff.card.id}`, { staff: true });
   const list = await file(`${CLEAN}=1+1,kim@mill.example,,design\nRené,RENE@mill.example,,Press\n`);
   const merge = join(folder, "merge.csv");
-  const { out, code } = await partners(
-    host.token,
-    "invite",
-    "--from",
-    list,
-    "--inviter",
-    "Robin",
-    "--create-teams",
-    "--add-staff",
-    staff.card.id,
-    "--out",
-    merge,
-  );
-  expect([code, out.trim().split("\n").at(-1)]).toEqual([0, "2 invited, 1 duplicate."]);
+  const { stdout, code } = await inviteFrom(host, list, "--add-staff", staff.card.id, "--out", merge);
+  expect([code, stdout.trim().split("\n").at(-1)]).toEqual([0, "2 invited, 1 duplicate."]);
   const [rene] = await host.list("/host/invitations?q=rene");
   expect(rene).toMatchObject({
     partyKind: "customer",
@@ -154,15 +146,15 @@ test("a second run invites nobody twice and undoes no withdrawal", async () => {
   expect(await run({ dryRun: true })).toEqual(["would-invite", "would-invite"]);
   expect(await run()).toEqual(["invited", "invited"]);
   const [{ code }] = await host.list("/host/invitations?q=b@mill");
-  expect((await partners(host.token, "invitations", "withdraw", code.toLowerCase())).out).toContain("withdrawn");
+  expect((await partners(host.token, "invitations", "withdraw", code.toLowerCase())).stdout).toContain("withdrawn");
   expect(await run()).toEqual(["already-invited", "already-invited"]);
   expect(await run({ again: true })).toEqual(["already-invited", "invited"]);
 });
 
 test("a refusal is one line and exit code 1", async () => {
   expect(await partners("wrong", "teams", "list")).toEqual({
-    out: "",
-    err: "partners: This needs a company key in PARTNERS_KEY.\n",
+    stdout: "",
+    stderr: "partners: This needs a company key in PARTNERS_KEY.\n",
     code: 1,
   });
 });

@@ -106,7 +106,7 @@ async function inviteList({ api, print }: Connection, path: string, options: Inv
     bar.step("Reading the list");
     const { readList } = await import("../lists/read-list");
     const teams = await allTeams(api);
-    const { rows, ignoredColumns } = await readList(
+    const { rows, ignoredColumns, guessedEncoding } = await readList(
       path,
       options,
       teams.map(({ name }) => name),
@@ -120,6 +120,7 @@ async function inviteList({ api, print }: Connection, path: string, options: Inv
     bar.step("Writing the report");
     if (options.out && !isBad && !dryRun) await writeFile(options.out, mailMerge(report.rows), { mode: 0o600 });
     bar.done();
+    if (guessedEncoding) console.error(`Read as ${guessedEncoding}. If names look wrong, pass --encoding.`);
     if (ignoredColumns.length > 0) console.error(`Columns not read: ${plain(ignoredColumns.join(", "))}`);
     print(report, describeImport(report, dryRun));
     if (isBad) process.exitCode = 1;

@@ -2,7 +2,7 @@ import { SetupError } from "@partners/api/system/setup-error";
 import type { ListRow } from "@partners/contracts/host-invitations";
 import { teamNameKey } from "@partners/contracts/teams";
 import { fieldOf, headingKey, isHeader, type Field } from "./columns";
-import { readCells, requireRowLimit, type SheetOptions } from "./sheets";
+import { readSheet, requireRowLimit, type SheetOptions } from "./sheets";
 
 // "Acme, Inc." is one team. Split, it would put every "Inc." of the list into a team together.
 const BETWEEN_TEAMS =
@@ -19,6 +19,7 @@ export interface ListOptions extends SheetOptions {
 export interface List {
   rows: ListRow[];
   ignoredColumns: string[];
+  guessedEncoding?: string;
 }
 
 const tidy = (cell: string): string =>
@@ -49,7 +50,8 @@ function assignColumns(
 
 /** `knownTeams` are never split, whatever their names hold. */
 export async function readList(path: string, options: ListOptions, knownTeams: readonly string[]): Promise<List> {
-  const grid = (await readCells(path, options)).map((cells) => cells.map(tidy));
+  const sheet = await readSheet(path, options);
+  const grid = sheet.cells.map((cells) => cells.map(tidy));
   const headerIndex = grid.findIndex(isHeader);
   const header = grid[headerIndex] ?? [];
   const fields = assignColumns(header, options);
@@ -85,5 +87,6 @@ export async function readList(path: string, options: ListOptions, knownTeams: r
     ];
   });
   requireRowLimit(rows.length);
-  return { rows, ignoredColumns: header.filter((heading, column) => heading && !fields[column]) };
+  const ignoredColumns = header.filter((heading, column) => heading && !fields[column]);
+  return { rows, ignoredColumns, guessedEncoding: sheet.guessedEncoding };
 }
