@@ -8,7 +8,7 @@ const root = join(__dirname, "../../..");
 const copy = mkdtempSync(join(tmpdir(), "partners-prebuild-"));
 const app = join(copy, "apps/mobile");
 const read = (path) => readFileSync(join(app, path), "utf8");
-const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", PARTNERS_APP_ID: "org.test.partners" };
+const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", PARTNERS_APP_ID: "org.test.partners", PARTNERS_BUILD: "42", PARTNERS_LINK_DOMAINS: "a.example.com, b.example.com" };
 const run = (bin, ...args) =>
   execFileSync(join(root, "node_modules/.bin", bin), args, { cwd: app, env, encoding: "utf8", stdio: "pipe" });
 
@@ -21,6 +21,29 @@ beforeAll(() => {
 });
 
 afterAll(() => rmSync(copy, { recursive: true }));
+
+test("Android has its name, build, links, exact reminders and room for the queue, and is not mirrored", () => {
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  expect(manifest).toContain('<data android:scheme="partners"/>');
+  expect(manifest).toContain('android:host="b.example.com" android:pathPrefix="/i/"');
+  expect(manifest).toContain('SCHEDULE_EXACT_ALARM"/>');
+  expect(manifest).toContain('SYSTEM_ALERT_WINDOW" tools:node="remove"');
+  expect(read("android/app/build.gradle")).toContain("versionCode 42");
+  expect(read("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=64");
+  const strings = read("android/app/src/main/res/values/strings.xml");
+  expect(strings).toContain('"app_name">Partners<');
+  expect(strings).toMatch(/supportsRTL"[^>]*>false</);
+});
+
+test("iOS has its links, a reason for each permission, and one build number for app and extension", () => {
+  const info = read("ios/Partners/Info.plist");
+  for (const name of ["Camera", "Microphone", "PhotoLibrary", "PhotoLibraryAdd", "LocalNetwork"])
+    expect(info).toMatch(new RegExp(`NS${name}UsageDescription</key>\\s*<string>Partners `));
+  expect(info).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>partners</);
+  expect(read("ios/Partners/Partners.entitlements")).toContain("applinks:b.example.com");
+  expect(info).toMatch(/CFBundleVersion<\/key>\s*<string>42</);
+  expect(read("ios/Partners.xcodeproj/project.pbxproj")).toMatch(/CURRENT_PROJECT_VERSION = 42;[^}]*broadcast/);
+});
 
 test("Android may capture the screen, and keep the microphone in the background", () => {
   const manifest = read("android/app/src/main/AndroidManifest.xml");
