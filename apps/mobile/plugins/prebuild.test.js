@@ -8,7 +8,14 @@ const root = join(__dirname, "../../..");
 const copy = mkdtempSync(join(tmpdir(), "partners-prebuild-"));
 const app = join(copy, "apps/mobile");
 const read = (path) => readFileSync(join(app, path), "utf8");
-const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", PARTNERS_APP_ID: "org.test.partners", PARTNERS_BUILD: "42", PARTNERS_LINK_DOMAINS: "a.example.com, b.example.com" };
+const env = {
+  ...process.env,
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  PARTNERS_APP_ID: "org.test.partners",
+  PARTNERS_BUILD: "42",
+  PARTNERS_LINK_DOMAINS: "a.example.com, b.example.com",
+};
 const run = (bin, ...args) =>
   execFileSync(join(root, "node_modules/.bin", bin), args, { cwd: app, env, encoding: "utf8", stdio: "pipe" });
 

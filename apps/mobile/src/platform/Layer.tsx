@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Platform } from "react-native";
+import { Modal, Platform, useWindowDimensions } from "react-native";
 
 const DISMISSAL_MS = Platform.OS === "ios" ? 100 : 0;
 
@@ -14,13 +14,14 @@ interface Props {
  * Never open one from inside another: iOS leaves the outer one frozen on the screen when both close together.
  */
 export function Layer({ label, onClose, children }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // Without it an iPhone turns a meeting upright.
-      supportedOrientations={["portrait", "landscape"]}
+      // Otherwise an iPhone that lies sideways in a meeting is turned upright.
+      supportedOrientations={[width > height ? "landscape" : "portrait"]}
       aria-label={label}
       onRequestClose={onClose}
     >

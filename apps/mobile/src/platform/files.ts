@@ -9,8 +9,12 @@ const directoryOf = (folder: Folder): Directory =>
 function fileIn(folder: Folder, name: string): File {
   const directory = directoryOf(folder);
   directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, name);
+  // The library leaves brackets in a name unescaped, and Android then refuses the address.
+  return new File(Paths.join(directory, "/") + encodeURIComponent(sanitize(name, { replacement: "_" }) || "file"));
 }
+
+/** iOS moves the app's folders with each update, so an address that was stored may name their old place. */
+const fileAt = (uri: string): File => new File(uri.replace(/^.*\/Library\/Caches\//, () => Paths.cache.uri));
 
 export const deviceFiles: DeviceFiles = {
   sizeOf: ({ uri }) => new File(uri).size,
@@ -19,15 +23,15 @@ export const deviceFiles: DeviceFiles = {
     await new File(uri).move(kept);
     return kept.uri;
   },
-  has: async (uri) => new File(uri).exists,
+  has: async (uri) => fileAt(uri).exists,
   upload: (uri, url, { signal, onProgress }) =>
-    new File(uri).upload(url, {
+    fileAt(uri).upload(url, {
       httpMethod: "PUT",
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(1, totalBytes)),
     }),
   async open({ fileName, mimeType, sizeBytes }, folder, url, { signal, onProgress }) {
-    const file = fileIn(folder, sanitize(fileName, { replacement: "_" }) || "file");
+    const file = fileIn(folder, fileName);
     // On Android an interrupted download leaves a short file behind.
     if (!file.exists || file.size !== sizeBytes) {
       await File.downloadFileAsync(await url(), file, {
@@ -39,12 +43,12 @@ export const deviceFiles: DeviceFiles = {
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
   async offer({ fileName, mimeType }, folder, text) {
-    const file = fileIn(folder, sanitize(fileName, { replacement: "_" }));
+    const file = fileIn(folder, fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
   release(uri) {
-    const file = new File(uri);
+    const file = fileAt(uri);
     if (file.exists) file.delete();
   },
   removeFolder(folder) {

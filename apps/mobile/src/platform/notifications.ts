@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { callSupport } from "./call/call-support";
 
 export interface Alert {
   /** Showing or scheduling an id again replaces the earlier one. */
@@ -10,12 +11,15 @@ export interface Alert {
   path: string;
 }
 
-export type Permission = "granted" | "denied" | "undetermined";
+/** `late` is granted, but Android may hold reminders back for up to an hour. */
+export type Permission = "granted" | "late" | "denied" | "undetermined";
 
 const CHANNEL = "activity";
 
-const permissionOf = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission =>
-  granted ? "granted" : canAskAgain ? "undetermined" : "denied";
+function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
+  if (!granted) return canAskAgain ? "undetermined" : "denied";
+  return Platform.OS === "android" && !callSupport().remindsOnTime() ? "late" : "granted";
+}
 
 /** Android shows its permission prompt only once a channel exists. */
 async function ensureChannel(): Promise<void> {
@@ -56,7 +60,10 @@ export const notifications = {
     await Promise.all(ids.filter(chosen).map((id) => Notifications.dismissNotificationAsync(id)));
   },
 
-  setBadge: (count: number): Promise<unknown> => Notifications.setBadgeCountAsync(count),
+  /** Android's launchers count notifications by themselves, and there a badge of 0 would dismiss them all. */
+  async setBadge(count: number): Promise<void> {
+    if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
+  },
 
   /** Also reports the tap that started the app. */
   onTap(open: (path: string) => void): () => void {

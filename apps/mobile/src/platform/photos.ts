@@ -2,6 +2,7 @@ import { limits } from "@partners/contracts/limits";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { deviceFiles } from "./files";
 
 /** An upright picture that the device can show. */
 export interface Picture {
@@ -22,10 +23,7 @@ export interface CroppedPhoto {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-function discard({ uri }: { uri: string }): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
+const discard = ({ uri }: { uri: string }): void => deviceFiles.release(uri);
 
 export const photos = {
   /** Null if the person backed out. The gallery needs no permission: the system's picker hands over one picture. */

@@ -1,5 +1,6 @@
 // The parts of a phone's system that the app talks to, kept in memory.
 import type { NotificationRequestInput } from "expo-notifications";
+import { AppState, type AppStateStatus, Platform } from "react-native";
 
 const fresh = () => ({
   keychain: new Map<string, string>(),
@@ -31,6 +32,13 @@ const links = channel<{ url: string }>();
 export const tapNotification = (request: NotificationRequestInput) => taps.emit({ notification: { request } });
 export const tapLink = (url: string) => links.emit({ url });
 
+/** Moves the app to the front or the back, for every listener that was ever added. */
+export function moveApp(status: AppStateStatus) {
+  AppState.currentState = status;
+  for (const [type, listener] of jest.mocked(AppState).addEventListener.mock.calls)
+    if (type === "change") listener(status);
+}
+
 export const secureStore = {
   getItemAsync: async (key: string) => phone.keychain.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => void phone.keychain.set(key, value),
@@ -46,6 +54,7 @@ export const linking = {
 export const notificationCentre = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
+  setNotificationChannelAsync: async () => null,
   getPermissionsAsync: async () => phone.permission,
   async requestPermissionsAsync() {
     phone.timesAsked++;
@@ -58,7 +67,10 @@ export const notificationCentre = {
   cancelScheduledNotificationAsync: async (id: string) => phone.scheduled.delete(id),
   getPresentedNotificationsAsync: async () => [...phone.shown.values()].map((request) => ({ request })),
   dismissNotificationAsync: async (id: string) => phone.shown.delete(id),
-  setBadgeCountAsync: async (count: number) => (phone.badge = count),
+  async setBadgeCountAsync(count: number) {
+    if (Platform.OS === "android" && count === 0) phone.shown.clear();
+    phone.badge = count;
+  },
   setNotificationHandler: () => undefined,
   getLastNotificationResponse: () => null,
   clearLastNotificationResponse: () => undefined,

@@ -123,7 +123,7 @@ test("on Android a call runs a foreground service, and offers the system's audio
   act(() =>
     DeviceEventEmitter.emit("onAudioDeviceChanged", { availableAudioDeviceList: '["SPEAKER_PHONE","BLUETOOTH"]' }),
   );
-  expect(onSpeakers.mock.lastCall[0].map(({ label }) => label)).toEqual(["Speaker", "Bluetooth"]);
+  expect(onSpeakers.mock.lastCall[0].map(({ label }) => label)).toEqual(["Bluetooth", "Speaker"]);
   screen.rerender(<Sound {...props} speakerId="BLUETOOTH" />);
   expect(InCallManager.chooseAudioRoute).toHaveBeenCalledWith("BLUETOOTH");
 

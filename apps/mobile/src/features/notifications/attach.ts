@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { cachedCompanies, type Session, totalUnread, watchCompanies } from "../../session";
 import { notifierOf } from "./notifier";
 
@@ -11,6 +12,13 @@ export function attachNotifications(session: Session): void {
   }
 
   watchCompanies(session, update);
+  // A permission or the clock may have changed meanwhile, and the system redoes nothing by itself.
+  const foreground = AppState.addEventListener("change", (status) => {
+    if (status !== "active") return;
+    notifier.forgetSchedule();
+    update();
+  });
+  session.onEnd(() => foreground.remove());
   session.state.subscribe(({ sharingWith }, before) => {
     if (sharingWith === before.sharingWith) return;
     if (sharingWith) notifier.dismissAllBut(sharingWith);

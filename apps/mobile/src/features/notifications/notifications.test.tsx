@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { companyKey, reloadCompanies } from "../../session";
 import { killApp, launchApp, launchSignedIn, standIn, storedText } from "../../testing/app";
 import { aCompany } from "../../testing/fixtures";
-import { phone, tapNotification } from "../../testing/phone";
+import { moveApp, phone, tapNotification } from "../../testing/phone";
 import { refreshInBackground } from "./background";
 import { notifierOf } from "./notifier";
 
@@ -42,6 +42,17 @@ test("each names its company, a muted company stays silent, and the icon carries
   expect(titles(phone.scheduled)).toEqual(["Acme: Sam"]);
   expect([...phone.scheduled.values()][0].trigger.date).toBeGreaterThan(Date.now() + 60 * 60_000);
   expect(phone.badge).toBe(3);
+});
+
+test("reminders that the system refused are handed over again when the app comes back", async () => {
+  standIn.companies = [aCompany("Acme")];
+  const notifier = notifierOf((await launchSignedIn()).session);
+  notifier.setReminders([reminder("acme")]);
+  await notifier.settled();
+  phone.scheduled.clear();
+  act(() => moveApp("active"));
+  await notifier.settled();
+  expect(titles(phone.scheduled)).toEqual(["Acme: Sam"]);
 });
 
 test("a tap opens its place, and Back stays in that company", async () => {

@@ -73,6 +73,11 @@ class Notifier {
     });
   }
 
+  /** Makes the next `reschedule` hand every reminder to the system again. */
+  forgetSchedule(): void {
+    this.scheduled = undefined;
+  }
+
   /** Takes back what was shown for a place, once it has been read here or elsewhere. */
   dismiss(place: Target | string): void {
     const path = typeof place === "string" ? place : pathOf(place);
@@ -86,7 +91,7 @@ class Notifier {
   /** Removes what is shown and scheduled for one company, or for all. */
   clear(companyId?: string): Promise<unknown> {
     const chosen = companyId ? inCompany(companyId) : () => true;
-    this.scheduled = undefined;
+    this.forgetSchedule();
     return this.enqueue(() => Promise.all([notifications.cancelScheduled(chosen), notifications.dismissShown(chosen)]));
   }
 

@@ -5,6 +5,7 @@ interface CallSupport {
   /** Android. */
   startService: (microphone: boolean) => void;
   stopService: () => void;
+  remindsOnTime: () => boolean;
   /** iOS. */
   isScreenCaptured: () => Promise<boolean>;
 }

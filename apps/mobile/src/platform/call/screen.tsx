@@ -1,18 +1,22 @@
 import { delay } from "es-toolkit";
 import type { ReactElement } from "react";
-import { NativeModules, Platform, StyleSheet, View } from "react-native";
+import { Dimensions, NativeModules, Platform, StyleSheet, View } from "react-native";
 import { mediaDevices, ScreenCapturePickerView } from "react-native-webrtc";
 import { callSupport } from "./call-support";
 import { release, type Stream } from "./webrtc";
 
 const PICKER_PATIENCE_MS = 30_000;
 const POLL_MS = 250;
+/** In pixels, as in targets/broadcast. A phone encodes its screen in software. */
+const LONGEST_SIDE = 1280;
 
 export const canCaptureScreen: boolean = true;
 
 /** Null if the person cancels the system's prompt. */
 export async function captureScreen(signal: AbortSignal): Promise<Stream | null> {
-  const stream = await mediaDevices.getDisplayMedia({}).catch((error: { message?: string }) => {
+  const { width, height, scale } = Dimensions.get("screen");
+  const android = { resolutionScale: Math.min(1, LONGEST_SIDE / (Math.max(width, height) * scale)) };
+  const stream = await mediaDevices.getDisplayMedia({ android }).catch((error: { message?: string }) => {
     if (error.message === "NotAllowedError") return null;
     throw error;
   });

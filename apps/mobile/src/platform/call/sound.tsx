@@ -1,19 +1,22 @@
 import { useEffect } from "react";
 import { AppRegistry, AppState, DeviceEventEmitter, PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
-import * as z from "zod";
 import { callSupport } from "./call-support";
 import type { Device } from "./types";
 import type { Stream } from "./webrtc";
 
-const routeNames: Record<string, string> = {
+const speakers = (labels: Record<string, string>): Device[] =>
+  Object.entries(labels).map(([id, label]) => ({ id, kind: "speaker", label }));
+
+// The first of a list is shown as the one in use until the person chooses, so each is in the system's own order.
+const androidRoutes = speakers({
+  BLUETOOTH: "Bluetooth",
+  WIRED_HEADSET: "Headphones",
   SPEAKER_PHONE: "Speaker",
   EARPIECE: "Phone",
-  WIRED_HEADSET: "Headphones",
-  BLUETOOTH: "Bluetooth",
-};
-const RouteList = z.array(z.string());
-const speaker = (id: string, label = routeNames[id] ?? id): Device => ({ id, kind: "speaker", label });
+});
+const iosRoutes = speakers({ AUTOMATIC: "Headset, or else speaker", SPEAKER_PHONE: "Speaker", EARPIECE: "Phone" });
+const forcesSpeaker: Record<string, boolean> = { SPEAKER_PHONE: true, EARPIECE: false };
 
 export interface SoundProps {
   voices: readonly Stream[];
@@ -29,9 +32,9 @@ export function Sound({ speakerId, microphoneAllowed, onSpeakers }: SoundProps):
     const routes = DeviceEventEmitter.addListener(
       "onAudioDeviceChanged",
       (status: { availableAudioDeviceList: string }) =>
-        onSpeakers(RouteList.parse(JSON.parse(status.availableAudioDeviceList)).map((id) => speaker(id))),
+        onSpeakers(androidRoutes.filter(({ id }) => status.availableAudioDeviceList.includes(id))),
     );
-    if (Platform.OS === "ios") onSpeakers([speaker("SPEAKER_PHONE"), speaker("EARPIECE", "Phone or headphones")]);
+    if (Platform.OS === "ios") onSpeakers(iosRoutes);
     let mounted = true;
     void askForHeadsets().then(() => mounted && InCallManager.start({ media: "video" }));
     return () => {
@@ -43,11 +46,13 @@ export function Sound({ speakerId, microphoneAllowed, onSpeakers }: SoundProps):
 
   useEffect(() => {
     if (!speakerId) return;
-    if (Platform.OS === "ios") InCallManager.setForceSpeakerphoneOn(speakerId === "SPEAKER_PHONE");
+    // @ts-expect-error -- the library takes anything but a boolean to mean the system's own choice
+    if (Platform.OS === "ios") InCallManager.setForceSpeakerphoneOn(forcesSpeaker[speakerId]);
     else void InCallManager.chooseAudioRoute(speakerId);
   }, [speakerId]);
 
-  useEffect(() => (Platform.OS === "android" ? stayInForeground(microphoneAllowed) : undefined), [microphoneAllowed]);
+  useEffect(() => (Platform.OS === "android" ? holdService() : undefined), []);
+  useEffect(() => (Platform.OS === "android" ? startService(microphoneAllowed) : undefined), [microphoneAllowed]);
   return null;
 }
 
@@ -56,22 +61,25 @@ async function askForHeadsets(): Promise<void> {
     await PermissionsAndroid.request("android.permission.BLUETOOTH_CONNECT");
 }
 
-/** Android stops a hidden app's microphone and timers unless a foreground service runs a task. */
-function stayInForeground(microphone: boolean): () => void {
+/** Android stops a hidden app's microphone and timers unless a foreground service runs a task. This one is the call. */
+function holdService(): () => void {
   const life = new AbortController();
   const ended = new Promise<void>((resolve) => life.signal.addEventListener("abort", () => resolve()));
+  AppRegistry.registerHeadlessTask("CallSupport", () => () => ended);
+  return () => {
+    callSupport().stopService();
+    life.abort();
+  };
+}
+
+/** Starts the service, or changes what it may do, once the app is in front: the system refuses it otherwise. */
+function startService(microphone: boolean): () => void {
   const start = (): void => {
-    // The system refuses to start such a service from the background.
     if (AppState.currentState !== "active") return;
     waiting.remove();
-    AppRegistry.registerHeadlessTask("CallSupport", () => () => ended);
     callSupport().startService(microphone);
   };
   const waiting = AppState.addEventListener("change", start);
   start();
-  return () => {
-    waiting.remove();
-    callSupport().stopService();
-    life.abort();
-  };
+  return () => waiting.remove();
 }

@@ -1,11 +1,25 @@
-import type { CallPlatform } from "@partners/client/call/platform";
-import { MediaStream, type MediaStreamTrack, RTCPeerConnection } from "react-native-webrtc";
+import type { CallPlatform, Encoding } from "@partners/client/call/platform";
+import { MediaStream, type MediaStreamTrack, RTCPeerConnection, type RTCRtpTransceiver } from "react-native-webrtc";
 
 export type Track = MediaStreamTrack;
 export type Stream = MediaStream;
 
+/** On iOS one VP8 encoder makes all of a camera's layers, and it refuses to start if their frame rates differ. */
+function atOneRate(layers: Encoding[]): Encoding[] {
+  const maxFramerate = layers.at(-1)?.maxFramerate;
+  return maxFramerate ? layers.map((layer) => ({ ...layer, maxFramerate })) : layers;
+}
+
+function createConnection(configuration: ConstructorParameters<typeof RTCPeerConnection>[0]): RTCPeerConnection {
+  const connection = new RTCPeerConnection(configuration);
+  const add = connection.addTransceiver.bind(connection);
+  connection.addTransceiver = (kind, init: { sendEncodings?: Encoding[] }): RTCRtpTransceiver =>
+    add(kind, { ...init, sendEncodings: atOneRate(init.sendEncodings ?? []) });
+  return connection;
+}
+
 export const webrtc = {
-  createConnection: (configuration) => new RTCPeerConnection(configuration),
+  createConnection,
   createStream: (track) => new MediaStream([track]),
   releaseStream: (stream) => stream.release(false),
 } satisfies CallPlatform<Track, Stream>;
