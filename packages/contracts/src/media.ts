@@ -68,7 +68,7 @@ export const ServerSignal = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("offer"), session: Session, sdp: Sdp }),
   z.object({ kind: z.literal("sections"), session: Session, sections: z.array(Section) }),
   z.object({ kind: z.literal("peers"), peers: z.array(PeerState) }),
-  z.object({ kind: z.literal("speaker"), peerId: Key.nullable() }),
+  z.object({ kind: z.literal("speaker"), peerId: Key.nullable().describe("Who spoke last"), talking: z.boolean() }),
   z.object({
     kind: z.literal("demand"),
     video: z.boolean().describe("Whether you may send and receive camera video"),

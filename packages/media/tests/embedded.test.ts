@@ -3,7 +3,7 @@ import { createHmac } from "node:crypto";
 import { Stage } from "@partners/testkit/media/stage";
 import { until } from "@partners/testkit/media/until";
 import { forwardingSuite } from "./forwarding-suite";
-import { join } from "./people";
+import { join, receivesOnly, watch } from "./people";
 
 const host = "127.0.0.1";
 
@@ -44,6 +44,19 @@ test.concurrent("it advertises the public address, and hands out TURN credential
   const [{ urls, username, credential }] = (await ann.signal("welcome")).iceServers;
   expect([urls, credential]).toEqual([turn.urls, createHmac("sha1", "shared").update(username).digest("base64")]);
   expect(Number.parseInt(username) - Date.now() / 1000).toBeWithin(4.5 * 3600, 6 * 3600);
+});
+
+test.concurrent("a process that hangs is replaced, and its meeting goes on", async () => {
+  await using stage = new Stage({ host });
+  using _ann = join(stage, "ann").turnOn("camera");
+  using eve = join(stage, "eve");
+  watch(eve, 180, "ann camera");
+  await receivesOnly(eve, "ann camera 0");
+  const [hung] = stage.media.processIds();
+  process.kill(hung, "SIGSTOP");
+  expect(await until(() => stage.warnings[0])).toContain("stopped answering");
+  await receivesOnly(eve, "ann camera 0");
+  expect(stage.media.processIds()).not.toContain(hung);
 });
 
 test.concurrent("the server never loads werift, and its media process dies with it", async () => {

@@ -67,7 +67,10 @@ export function forwardingSuite(settings: () => MediaSettings) {
     for (const talker of talkers.slice(0, -1)) talker.level = 90;
     await until(() => eve.packets.has("t4 microphone 0"));
     await until(() => eve.call.getSnapshot().speaker === "t4");
-    expect(eve.call.getSnapshot().peers.t0.microphoneOn).toBe(true);
+    expect(eve.call.getSnapshot()).toMatchObject({ talking: true, peers: { t0: { microphoneOn: true } } });
+    talkers.at(-1).level = 90;
+    await until(() => !eve.call.getSnapshot().talking);
+    expect(eve.call.getSnapshot().speaker).toBe("t4");
   });
 
   test.concurrent("the host's mute holds against a client that ignores it, and the person may unmute", async () => {

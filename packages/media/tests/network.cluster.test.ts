@@ -57,6 +57,15 @@ isolated(import.meta.path, () => {
       expect(await marked()).toBe(false);
     });
 
+    test("each picture is played in step with its voice, also in sections that were someone else's", async () => {
+      await using room = await meeting(engines[engine]);
+      room.stage.media.closePeer("room", "ann");
+      for (const peerId of ["cat", "dan"]) room.use(await visit(browser, room.stage.url, { peerId }));
+      const inStep = async () => Object.entries((await reception(room.bob)).pictures).filter(([, it]) => it.inStep);
+      await until(async () => (await inStep()).length === 2);
+      expect((await inStep()).map(([name]) => name).toSorted()).toEqual(["cat camera", "dan camera"]);
+    });
+
     test("media returns by itself after the machine's address changes", async () => {
       await using room = await meeting(engines[engine]);
       await room.ann.guest.evaluate(({ call }) => {

@@ -42,6 +42,7 @@ class World {
         this.onconnectionstatechange();
       },
       addTransceiver: () => ({ sender }),
+      getStats: async () => [{ type: "candidate-pair", bytesReceived: performance.now() }],
       setLocalDescription: async () => {},
       async setRemoteDescription({ sdp }) {
         this.session = sdp;

@@ -60,3 +60,17 @@ test("any bytes may arrive as VP8", () => {
   });
   return fc.assert(property, { seed: 5, numRuns: 2000 });
 });
+
+test("a sender's report keeps its meaning across a cut and a wrap of the clock", () => {
+  const splicer = new Splicer(90_000);
+  for (const [now, start] of [
+    [0, 7],
+    [5000, 0xffff],
+  ]) {
+    const first = frame(start, 0);
+    splicer.cut(first, undefined, now);
+    splicer.rewrite(first, undefined, now);
+    const { timestamp } = splicer.rewrite(frame(start, 3), undefined, now).header;
+    expect(splicer.timestampAt(now + 100, { at: now, timestamp: first.header.timestamp })).toBe(timestamp);
+  }
+});

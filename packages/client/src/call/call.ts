@@ -13,6 +13,10 @@ export interface CallOptions<Track extends CallTrack, Stream> {
   send: (signal: ClientSignal) => void;
   /** The host muted you. The call has let go of the microphone track. */
   onMuted?: () => void;
+  /** Nothing has arrived for a while. If the device's address has changed, the socket is dead too: test it now. */
+  onQuiet?: () => void;
+  /** The quiet has lasted, and the call is about to rebuild. A socket that has failed its test should be replaced. */
+  onSilent?: () => void;
   /** A step failed. The call rebuilds by itself. */
   onError?: (error: unknown) => void;
 }
@@ -27,7 +31,7 @@ export class Call<Track extends CallTrack, Stream> {
   private ownId = "";
   private tiles: VisibleTile[] = [];
   private peers: PeerState[] = [];
-  private speaker: string | null = null;
+  private speech: Pick<CallSnapshot<Stream>, "speaker" | "talking"> = { speaker: null, talking: false };
   private demand = { video: true, topLayer: 0 };
   private watchdog: { health: string; timer?: ReturnType<typeof setTimeout> } | undefined;
   private closed = false;
@@ -36,7 +40,7 @@ export class Call<Track extends CallTrack, Stream> {
     videoAllowed: true,
     peers: {},
     voices: [],
-    speaker: null,
+    ...this.speech,
   };
 
   constructor(options: CallOptions<Track, Stream>) {
@@ -89,7 +93,7 @@ export class Call<Track extends CallTrack, Stream> {
         this.peers = signal.peers;
         break;
       case "speaker":
-        this.speaker = signal.peerId;
+        this.speech = { speaker: signal.peerId, talking: signal.talking };
         break;
       case "demand":
         this.demand = signal;
@@ -115,9 +119,21 @@ export class Call<Track extends CallTrack, Stream> {
     this.ownId = peerId;
     if (resumed && (this.session?.id !== id || this.session.health !== "connected")) return this.rebuild();
     if (!resumed) {
-      const { platform, send, onError = () => {} } = this.options;
+      const { platform, send, onError, onQuiet, onSilent } = this.options;
       this.endSession();
-      this.session = new Session({ id, iceServers, platform, send, onError, onChange: () => this.refresh() });
+      this.session = new Session({
+        id,
+        iceServers,
+        platform,
+        send,
+        onChange: () => this.refresh(),
+        onError: (error) => onError?.(error),
+        onQuiet: () => onQuiet?.(),
+        onSilent: () => {
+          onSilent?.();
+          this.rebuild();
+        },
+      });
       this.sendTracks();
     }
     this.announceSending();
@@ -163,7 +179,7 @@ export class Call<Track extends CallTrack, Stream> {
       videoAllowed: this.demand.video,
       peers: describePeers(this.peers, streams, previous.peers),
       voices: reuse(previous.voices, voices),
-      speaker: this.speaker,
+      ...this.speech,
     });
     if (this.snapshot !== previous) for (const listener of this.listeners) listener();
   }

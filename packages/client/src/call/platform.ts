@@ -25,6 +25,12 @@ interface Receiver<Track> {
   jitterBufferTarget?: number | null;
 }
 
+interface Statistic {
+  type: string;
+  bytesReceived?: number;
+  responsesReceived?: number;
+}
+
 /** The part of RTCPeerConnection that browsers and react-native-webrtc have in common. */
 export interface Connection<Track> {
   readonly connectionState: string;
@@ -37,6 +43,7 @@ export interface Connection<Track> {
   getTransceivers(): { readonly mid: string | null; readonly receiver: Receiver<Track> }[];
   setLocalDescription(): Promise<unknown>;
   setRemoteDescription(description: { type: "offer" | "answer"; sdp: string }): Promise<unknown>;
+  getStats(): Promise<{ values(): Iterable<Statistic> }>;
   close(): unknown;
 }
 

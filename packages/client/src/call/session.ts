@@ -1,6 +1,7 @@
 import type { ClientSignal, IceServer, Section } from "@partners/contracts/media";
 import type { CallPlatform, CallTrack, Connection } from "./platform";
 import { type LocalTracks, Publisher } from "./publisher";
+import { watchPulse } from "./pulse";
 
 /** Time for a lost packet to be sent again before its frame is due. */
 const CUSHION_MS = 250;
@@ -15,6 +16,8 @@ interface SessionOptions<Track extends CallTrack, Stream> {
   platform: CallPlatform<Track, Stream>;
   send: (signal: ClientSignal) => void;
   onChange: () => void;
+  onQuiet: () => void;
+  onSilent: () => void;
   onError: (error: unknown) => void;
 }
 
@@ -24,6 +27,7 @@ export class Session<Track extends CallTrack, Stream> {
   private readonly options: SessionOptions<Track, Stream>;
   private readonly publish: Connection<Track>;
   private readonly publisher: Publisher<Track>;
+  private readonly stopWatching: () => void;
   private subscribe: Connection<Track> | undefined;
   private sections: Section[] = [];
   private streams = new Map<string, RemoteStream<Stream>>();
@@ -37,6 +41,7 @@ export class Session<Track extends CallTrack, Stream> {
     this.publish = this.connect();
     this.publisher = new Publisher(this.publish);
     this.step(() => this.describe(this.publish, "offer"));
+    this.stopWatching = watchPulse({ ...options, connections: () => this.busyConnections() });
   }
 
   get health(): "connecting" | "connected" | "interrupted" {
@@ -84,9 +89,17 @@ export class Session<Track extends CallTrack, Stream> {
 
   close(): void {
     this.closed = true;
+    this.stopWatching();
     this.keepStreams(new Map());
     this.publish.close();
     this.subscribe?.close();
+  }
+
+  /** With nothing to send or receive, one lost connectivity check would look like silence. */
+  private busyConnections(): Connection<Track>[] {
+    if (this.health !== "connected") return [];
+    if (this.subscribe) return [this.publish, this.subscribe];
+    return this.publisher.idle ? [] : [this.publish];
   }
 
   private connect(): Connection<Track> {

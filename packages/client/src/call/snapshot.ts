@@ -19,6 +19,8 @@ export interface CallSnapshot<Stream> {
   voices: readonly Stream[];
   /** Who spoke last. */
   speaker: string | null;
+  /** Whether they still do. */
+  talking: boolean;
 }
 
 /** `next`, unless `previous` holds the same values: views then have nothing to redraw. */

@@ -2,24 +2,21 @@ import type { RTCPeerConnection } from "werift";
 import { failure, type Finding, type Route } from "../forwarder";
 import { describe, openConnection } from "./connection";
 import type { Feed } from "./feed";
+import { fillLanes, isPicture, type Lane } from "./lanes";
 import { LossMeter } from "./loss-meter";
 import type { Endpoint } from "./network";
 import { Outlet } from "./outlet";
 
 type Kind = "audio" | "video";
 
-function kindOf({ source }: Route): Kind {
-  return source === "microphone" ? "audio" : "video";
-}
-
 /** A session's subscribe connection. It negotiates only when it needs more sections than it ever had. */
 export class Downlink {
   readonly loss = new LossMeter();
   private readonly connection: RTCPeerConnection;
-  private readonly outlets: Outlet[] = [];
+  private readonly outlets: { lane: number; kind: Kind; outlet: Outlet }[] = [];
   /** How many of the outlets the client has accepted. */
   private accepted = 0;
-  private routes: Route[] = [];
+  private lanes: Lane[] = [];
 
   constructor(
     private readonly endpoint: Endpoint,
@@ -31,48 +28,41 @@ export class Downlink {
   }
 
   setRoutes(routes: Route[]): void {
-    this.routes = routes;
-    this.assign();
+    this.lanes = fillLanes(this.lanes, routes);
+    this.grow();
   }
 
   async takeAnswer(sdp: string): Promise<void> {
     await this.connection.setRemoteDescription({ type: "answer", sdp });
     this.accepted = this.outlets.length;
-    this.assign();
+    this.grow();
   }
 
   tick(now: number): void {
-    for (const outlet of this.outlets) outlet.tick(now);
+    for (const { outlet } of this.outlets) outlet.tick(now);
   }
 
   close(): Promise<void> {
-    for (const outlet of this.outlets.splice(0)) outlet.play(undefined, 0);
+    for (const { outlet } of this.outlets.splice(0)) outlet.play(undefined, 0);
     return this.connection.close();
   }
 
-  private assign(): void {
-    const waiting = new Map(this.routes.map((route) => [`${route.peerId} ${route.source}`, route]));
-    for (const outlet of this.outlets) {
-      const key = outlet.route ? `${outlet.route.peerId} ${outlet.route.source}` : "";
-      outlet.route = waiting.get(key);
-      waiting.delete(key);
-    }
-    const negotiating = this.accepted < this.outlets.length;
-    for (const route of waiting.values()) {
-      const free = this.outlets.find((outlet) => !outlet.route && outlet.transceiver.kind === kindOf(route));
-      const outlet = free ?? (negotiating ? undefined : this.addOutlet(kindOf(route)));
-      if (outlet) outlet.route = route;
-    }
-    if (!negotiating && this.accepted < this.outlets.length) {
-      this.offer().catch((error: unknown) => this.report(failure(error)));
+  private grow(): void {
+    if (this.accepted === this.outlets.length) {
+      for (const [lane, { wide }] of this.lanes.entries()) {
+        this.provide(lane, "audio");
+        if (wide) this.provide(lane, "video");
+      }
+      if (this.accepted < this.outlets.length) this.offer().catch((error: unknown) => this.report(failure(error)));
     }
     this.play();
   }
 
-  private addOutlet(kind: Kind): Outlet {
-    const outlet = new Outlet(this.connection.addTransceiver(kind, { direction: "sendonly" }), this.loss);
-    this.outlets.push(outlet);
-    return outlet;
+  private provide(lane: number, kind: Kind): void {
+    if (this.outlets.some((it) => it.lane === lane && it.kind === kind)) return;
+    const transceiver = this.connection.addTransceiver(kind, { direction: "sendonly" });
+    transceiver.sender.streamId = `lane${lane}`;
+    this.outlets.push({ lane, kind, outlet: new Outlet(transceiver, this.loss) });
   }
 
   private async offer(): Promise<void> {
@@ -82,14 +72,17 @@ export class Downlink {
   }
 
   private play(): void {
-    const sections = this.outlets.flatMap(({ route, transceiver: { mid } }) =>
-      route && mid ? { mid, peerId: route.peerId, source: route.source } : [],
-    );
-    this.report({ type: "sections", sections });
     const connected = this.connection.connectionState === "connected";
-    for (const outlet of this.outlets.slice(0, this.accepted)) {
-      const { route } = outlet;
-      outlet.play(connected && route && route.layer !== null ? this.feedOf(route) : undefined, route?.layer ?? 0);
-    }
+    const sections = this.outlets.flatMap(({ lane, kind, outlet }, index) => {
+      const { routes = [], peerId = "" } = this.lanes[lane] ?? {};
+      const route = routes.find((it) => isPicture(it) === (kind === "video"));
+      const plays = connected && index < this.accepted && route && route.layer !== null;
+      outlet.play(plays ? this.feedOf(route) : undefined, route?.layer ?? 0);
+      // A silent lane keeps its player, which is then ready for the next word.
+      const source = kind === "audio" ? "microphone" : route?.source;
+      const { mid } = outlet.transceiver;
+      return mid && source ? { mid, peerId, source } : [];
+    });
+    this.report({ type: "sections", sections });
   }
 }

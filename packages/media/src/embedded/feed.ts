@@ -1,5 +1,5 @@
 import { cameraLayers } from "@partners/contracts/media";
-import type { RTCRtpReceiver, RtpPacket } from "werift";
+import { ntpTimeToEpochMs, RtcpSrPacket, type RTCRtpReceiver, type RtpPacket } from "werift";
 import { readVp8, type Vp8Layout } from "./vp8";
 
 const KEY_FRAME_INTERVAL_MS = 350;
@@ -15,6 +15,13 @@ interface Layer {
   heardAt: number;
   askedAt: number;
   keyFrameWanted: boolean;
+  /** From the latest sender report: what was captured at this time bears this RTP timestamp. */
+  capture?: Capture;
+}
+
+export interface Capture {
+  at: number;
+  timestamp: number;
 }
 
 /** One source of one publisher. It exists from the start of a session, so that viewers can wait on it. */
@@ -22,6 +29,9 @@ export class Feed {
   readonly listeners = new Set<FeedListener>();
   private readonly layers: (Layer | undefined)[] = [];
   private receiver: RTCRtpReceiver | undefined;
+
+  /** `ownTime` turns a time on the publisher's clock into one on this process's, alike for all their feeds. */
+  constructor(private readonly ownTime: (theirs: number) => number) {}
 
   attach(receiver: RTCRtpReceiver): void {
     this.receiver = receiver;
@@ -41,6 +51,17 @@ export class Feed {
         for (const listener of this.listeners) listener.take(index, packet, vp8, now);
       });
     }
+    receiver.onRtcp.subscribe((packet) => {
+      if (!(packet instanceof RtcpSrPacket)) return;
+      const layer = this.layers.find((it) => it?.ssrc === packet.ssrc);
+      if (!layer) return;
+      const { ntpTimestamp, rtpTimestamp } = packet.senderInfo;
+      layer.capture = { at: this.ownTime(ntpTimeToEpochMs(ntpTimestamp)), timestamp: rtpTimestamp };
+    });
+  }
+
+  captureOf(index: number): Capture | undefined {
+    return this.layers[index]?.capture;
   }
 
   /** The largest layer, up to `wanted`, that is being sent. */

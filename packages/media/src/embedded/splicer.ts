@@ -1,5 +1,8 @@
 import { RtpHeader, RtpPacket } from "werift";
+import type { Capture } from "./feed";
 import type { Vp8Layout } from "./vp8";
+
+const SHORTEST_GAP_MS = 20;
 
 /** A counter that carries on from its highest value when its input jumps. */
 class Counter {
@@ -48,13 +51,17 @@ export class Splicer {
 
   /** `packet` is the first of the next piece. */
   cut({ header, payload }: RtpPacket, vp8: Vp8Layout | undefined, now: number): void {
-    const ticks = Math.round(((now - (this.sentAt ?? now)) * this.clockRate) / 1000);
     this.sequence.continueFrom(header.sequenceNumber, 1);
-    this.timestamp.continueFrom(header.timestamp, Math.max(ticks, this.clockRate / 50));
+    this.timestamp.continueFrom(header.timestamp, this.ticks(Math.max(now - (this.sentAt ?? now), SHORTEST_GAP_MS)));
     if (vp8?.pictureIdAt) this.pictureId.continueFrom(payload.readUInt16BE(vp8.pictureIdAt) & 0x7fff, 1);
     if (vp8?.baseIndexAt) this.baseIndex.continueFrom(payload.readUInt8(vp8.baseIndexAt), 1);
     this.newestInput = header.sequenceNumber;
     this.length = 0;
+  }
+
+  /** The output's timestamp for what the current piece's source captures at `now`. */
+  timestampAt(now: number, { at, timestamp }: Capture): number {
+    return this.timestamp.map((timestamp + this.ticks(now - at)) >>> 0, false);
   }
 
   /** Nothing for a straggler from before the cut: its number belongs to the piece before. */
@@ -83,5 +90,9 @@ export class Splicer {
       ...(payload.length === 0 && { padding: true, paddingSize: 1 }),
     });
     return new OwnedPacket(rewritten, copy);
+  }
+
+  private ticks(ms: number): number {
+    return Math.round((ms * this.clockRate) / 1000);
   }
 }

@@ -12,10 +12,15 @@ const SILENT_MS = 8000;
 
 /** A session's publish connection. */
 export class Uplink {
-  readonly feeds: Record<MediaSource, Feed> = { microphone: new Feed(), camera: new Feed(), screen: new Feed() };
+  readonly feeds: Record<MediaSource, Feed> = {
+    microphone: this.newFeed(),
+    camera: this.newFeed(),
+    screen: this.newFeed(),
+  };
   readonly loss = new LossMeter();
   private readonly connection: RTCPeerConnection;
   private readonly voice: VoiceMeter;
+  private clockOffset: number | undefined;
   private heardAt = 0;
   private up = false;
 
@@ -51,6 +56,10 @@ export class Uplink {
 
   close(): Promise<void> {
     return this.connection.close();
+  }
+
+  private newFeed(): Feed {
+    return new Feed((theirs) => theirs + (this.clockOffset ??= performance.now() - theirs));
   }
 
   private measure({ tracks }: RTCRtpReceiver): void {

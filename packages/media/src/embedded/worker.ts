@@ -1,7 +1,7 @@
 // The child process of the embedded engine. werift is loaded here, and never in the server.
-import { failure, type Finding, type Report } from "../forwarder";
+import { failure, type Finding } from "../forwarder";
 import { Downlink } from "./downlink";
-import type { WorkerCommand } from "./processes";
+import { BEAT_MS, type WorkerCommand, type WorkerMessage } from "./processes";
 import { Uplink } from "./uplink";
 
 const TICK_MS = 100;
@@ -9,8 +9,10 @@ const LOSS_TICK_MS = 1000;
 
 const sessions = new Map<string, { uplink: Uplink; downlink: Downlink }>();
 
+const post = (message: WorkerMessage): unknown => process.send?.(message);
+
 function report(session: string, finding: Finding): void {
-  if (sessions.has(session)) process.send?.({ ...finding, session } satisfies Report);
+  if (sessions.has(session)) post({ ...finding, session });
 }
 
 async function obey(command: WorkerCommand): Promise<void> {
@@ -46,6 +48,8 @@ process.on("disconnect", () => process.exit());
 process.on("SIGINT", () => {});
 // One connection's trouble inside werift must not end the other meetings.
 process.on("unhandledRejection", (error) => console.error(error));
+
+setInterval(() => post({ type: "beat" }), BEAT_MS);
 
 setInterval(() => {
   const now = performance.now();

@@ -65,8 +65,8 @@ export class Subscription {
   }
 
   private async negotiate(): Promise<void> {
-    // Janus drops a departed publisher's streams by itself, and reuses their sections.
-    for (const [key, { route }] of this.held) if (!this.sourceOf(route)) this.held.delete(key);
+    const gone = [...this.held.values()].filter(({ route }) => !this.sourceOf(route));
+    if (gone.length > 0) return this.retire(gone);
     const added = [...this.routes].flatMap(([key, route]): Held | [] => {
       const source = this.held.has(key) ? undefined : this.sourceOf(route);
       return source ? { ...source, route } : [];
@@ -80,6 +80,20 @@ export class Subscription {
         ({ feed_id, feed_mid }) => feed_id === held.feed && feed_mid === held.mid,
       )?.mid;
     }
+    await this.offer(jsep);
+  }
+
+  /** Janus reuses sections, and a browser pairs one with another voice only if it has seen it stand empty. */
+  private async retire(gone: Held[]): Promise<void> {
+    for (const { route } of gone) this.held.delete(keyOf(route));
+    const streams = gone.map(({ feed, mid }) => ({ feed, mid }));
+    const reply = await this.handle?.request({ request: "unsubscribe", streams });
+    // It makes no offer for streams that it has dropped by itself.
+    const jsep = reply?.jsep ?? (await this.handle?.request({ request: "configure", update: true }))?.jsep;
+    await (jsep ? this.offer(jsep) : this.negotiate());
+  }
+
+  private async offer(jsep: JanusMessage["jsep"]): Promise<void> {
     if (!jsep) return;
     this.awaitingAnswer = true;
     // Paused before the client can answer, since a new stream starts out playing.
@@ -97,6 +111,8 @@ export class Subscription {
       ptype: "subscriber",
       room: await this.room,
       autoupdate: false,
+      // Names each publisher's streams alike, which has a viewer play them in step.
+      use_msid: true,
       streams,
     });
   }

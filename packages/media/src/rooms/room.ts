@@ -80,7 +80,8 @@ export class Room {
       case "connection":
         return this.setConnected(peer, report.up);
       case "voice": {
-        const choice = (): string => JSON.stringify([this.voices.speaker, this.voices.forwarded.toSorted()]);
+        const choice = (): string =>
+          JSON.stringify([this.voices.speaker, this.voices.talking, this.voices.forwarded.toSorted()]);
         const before = choice();
         this.voices.hear(peer.id, report.loudness);
         return choice() === before ? undefined : this.changed();
@@ -194,7 +195,7 @@ export class Room {
     const now = performance.now();
     const peers = [...this.peers.values()];
     for (const peer of peers) this.voices.setMicrophone(peer.id, peer.forwarded.microphone);
-    const { forwarded, speaker } = this.voices;
+    const { forwarded, speaker, talking } = this.voices;
     for (const viewer of peers) {
       const routes = routesFor(viewer, peers, forwarded, now);
       if (isDeepStrictEqual(routes, viewer.routes)) continue;
@@ -214,7 +215,7 @@ export class Room {
     for (const peer of peers) {
       this.tell(peer, { kind: "demand", video: peer.video, topLayer: topLayerOf(routesOf.get(peer.id) ?? []) });
       this.tell(peer, { kind: "peers", peers: states });
-      this.tell(peer, { kind: "speaker", peerId: speaker });
+      this.tell(peer, { kind: "speaker", peerId: speaker, talking });
     }
 
     clearTimeout(this.recoveryTimer);

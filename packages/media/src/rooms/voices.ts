@@ -20,6 +20,10 @@ export class Voices {
     return this.chosen.map(({ peerId }) => peerId);
   }
 
+  get talking(): boolean {
+    return this.chosen.some(({ loudness }) => loudness > 0);
+  }
+
   setMicrophone(peerId: string, on: boolean): void {
     if (on === this.voices.has(peerId)) return;
     if (on) this.voices.set(peerId, { peerId, loudness: 0, turn: 0 });

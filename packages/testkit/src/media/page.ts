@@ -1,6 +1,7 @@
 // Runs in Chromium: the real call client, with a player for every stream that it gives.
 import type { Call } from "@partners/client/call/call";
-import type { MediaSource } from "@partners/contracts/media";
+import { type MediaSource, mediaSources } from "@partners/contracts/media";
+import { delayFrames, startClapper, timeClap } from "./clapper";
 import { dial } from "./dial";
 import type { Seat } from "./stage";
 
@@ -11,11 +12,13 @@ export interface PageOptions extends Seat {
   /** The height of each remote tile. */
   tile: number;
   frameRate: number;
+  /** Sends a clapperboard in place of the fake devices, its picture this many milliseconds late. */
+  clapperLagMs?: number;
 }
 
 export interface Reception {
   /** By "peerId source". */
-  pictures: Record<string, { frames: number; height: number }>;
+  pictures: Record<string, { frames: number; height: number; inStep: boolean }>;
   audioEnergy: number;
   framesEncoded: number;
   /** "udp", "tcp" or "relay", for each connection. */
@@ -31,7 +34,7 @@ export class Guest {
   private readonly joinedAt = performance.now();
 
   constructor(private readonly options: PageOptions) {
-    const { roomId, peerId, video } = options;
+    const { roomId, peerId, video, clapperLagMs } = options;
     this.call = dial<MediaStreamTrack, MediaStream>(
       location.origin,
       { roomId, peerId, video },
@@ -41,6 +44,11 @@ export class Guest {
           createConnection: (configuration) => {
             const connection = new RTCPeerConnection(configuration);
             this.connections.push(connection);
+            // By then the call has added its senders.
+            queueMicrotask(() => {
+              const camera = connection.getSenders()[mediaSources.indexOf("camera")];
+              if (camera && clapperLagMs) delayFrames(camera, clapperLagMs);
+            });
             return connection;
           },
           createStream: (track) => this.play(new MediaStream([track])),
@@ -92,10 +100,21 @@ export class Guest {
         if (entry.type !== "inbound-rtp") continue;
         reception.audioEnergy += entry.totalAudioEnergy ?? 0;
         const name = names.get(entry.trackIdentifier);
-        if (name) reception.pictures[name] = { frames: entry.framesDecoded ?? 0, height: entry.frameHeight ?? 0 };
+        // Chromium estimates this for a picture only while it holds it to a voice.
+        const inStep = "estimatedPlayoutTimestamp" in entry;
+        if (name)
+          reception.pictures[name] = { frames: entry.framesDecoded ?? 0, height: entry.frameHeight ?? 0, inStep };
       }
     }
     return reception;
+  }
+
+  /** For a viewer of a clapperboard, who hears it last of all voices. */
+  async timeClap(peerId: string): Promise<number> {
+    const { peers, voices } = this.call.getSnapshot();
+    const [, picture] = [...this.players].find(([stream]) => stream === peers[peerId]?.camera) ?? [];
+    const voice = voices.at(-1);
+    return picture && voice ? timeClap(picture, voice) : Number.NaN;
   }
 
   private play(stream: MediaStream): MediaStream {
@@ -110,8 +129,12 @@ export class Guest {
 
 /** Captures first, as the lobby does, and then joins. */
 async function enter(options: PageOptions): Promise<Guest> {
+  const clapper: Partial<Record<MediaSource, MediaStream>> = options.clapperLagMs === undefined ? {} : startClapper();
   const captured = await Promise.all(
-    options.sources.map(async (source) => ({ source, stream: await Guest.capture(source, options) })),
+    options.sources.map(async (source) => ({
+      source,
+      stream: clapper[source] ?? (await Guest.capture(source, options)),
+    })),
   );
   const guest = new Guest(options);
   for (const { source, stream } of captured) guest.call.setTrack(source, stream.getTracks()[0] ?? null);

@@ -3,6 +3,7 @@ import type { Encoding } from "@partners/client/call/platform";
 import * as werift from "werift";
 
 const PACKET_BYTES = 1100;
+const REPORT_MS = 1000;
 const VOICE_BYTES = 80;
 const LABEL_AT = 16;
 const LABEL_BYTES = 32;
@@ -26,6 +27,7 @@ export class StreamMaker {
   private sequenceNumber = randomInt(2 ** 16);
   private frame = randomInt(2 ** 15);
   private keyFrameDue = true;
+  private reportedAt = -Infinity;
 
   constructor(private readonly options: StreamOptions) {
     const { encoding, transceiver } = options;
@@ -94,5 +96,14 @@ export class StreamMaker {
       extensions,
     });
     void transceiver.dtlsTransport.sendRtp(payload, header);
+    if (performance.now() - this.reportedAt < REPORT_MS) return;
+    this.reportedAt = performance.now();
+    const senderInfo = new werift.RtcpSenderInfo({
+      ntpTimestamp: werift.ntpTime(),
+      rtpTimestamp: header.timestamp,
+      packetCount: 0,
+      octetCount: 0,
+    });
+    void transceiver.dtlsTransport.sendRtcp([new werift.RtcpSrPacket({ ssrc, senderInfo })]);
   }
 }

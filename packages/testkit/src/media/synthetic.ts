@@ -98,6 +98,8 @@ export class Synthetic {
       },
       getTransceivers: () =>
         peer.getTransceivers().map(({ mid, kind }) => ({ mid, receiver: { track: trackOf(kind) } })),
+      // It is never silent: these clients share a busy process, and stand for nobody's network.
+      getStats: async () => [{ type: "candidate-pair", bytesReceived: performance.now() }],
       setLocalDescription: () => peer.setLocalDescription(),
       setRemoteDescription: (description) => peer.setRemoteDescription(description),
       close() {
