@@ -69,7 +69,7 @@ const config: ExpoConfig = {
     ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
     // The app is in English. A phone set to Arabic would mirror it, and with it the arithmetic of cropping.
     ["expo-localization", { supportsRTL: false }],
-    ["expo-notifications", { icon: "./assets/mark-plain.png", color: ACCENT }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: ACCENT }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: INK }],
     "expo-background-task",

@@ -69,7 +69,8 @@ class Notifier {
     const skew = Date.now() - now;
     void this.enqueue(async () => {
       await notifications.cancelScheduled(() => true);
-      for (const { alert, at } of due) await notifications.show(alert, at + skew);
+      // iOS refuses one whose time has just passed, which must not cost the others.
+      await Promise.allSettled(due.map(({ alert, at }) => notifications.show(alert, at + skew)));
     });
   }
 
