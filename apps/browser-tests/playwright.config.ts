@@ -8,7 +8,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   workers: 1,
   forbidOnly: true,
-  reporter: "list",
+  reporter: [["list"], ["./support/screen-coverage.ts"]],
   use: {
     viewport: { width: 390, height: 844 },
     locale: "en-US",

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Person } from "@partners/testkit/people";
 import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from "@playwright/test";
+import { CHECKED } from "./screen-coverage";
 import { type Server, spawnServer } from "./server";
 
 export { expect };
@@ -100,4 +101,5 @@ export async function checkScreen(page: Page, name: string) {
     // Colours are wrong while something fades in.
     await expect.poll(seriousFaults, { message: `${name}, ${colorScheme}`, timeout: 15_000 }).toEqual([]);
   }
+  base.info().annotations.push({ type: CHECKED, description: new URL(page.url()).pathname });
 }

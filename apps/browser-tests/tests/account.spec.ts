@@ -9,6 +9,7 @@ test("a forgotten password is reset through the mailed link, which works once", 
   const page = await openApp(null);
   await button(page, "Forgot your password?").click();
   await field(page, "E-mail").fill(email);
+  await checkScreen(page, "forgot-password");
   await button(page, "Send link").click();
   await expect(visibleText(page, "Check your mail")).toBeVisible();
 
@@ -18,6 +19,9 @@ test("a forgotten password is reset through the mailed link, which works once", 
     await field(page, "New password").fill(password);
     await button(page, "Save password").click();
   }
+  await page.goto(link);
+  await expect(field(page, "New password")).toBeVisible();
+  await checkScreen(page, "reset-password");
   await choose("a new password");
   await expect(button(page, "Sign in")).toBeVisible();
   await choose("a second password");

@@ -40,7 +40,7 @@ test("check 2: a code and Accept lead to card setup, and after saving the compan
   });
   await enterCode(page, ` ${invitation.code.slice(0, 4)}-${invitation.code.slice(4)}`.toLowerCase());
   await expect(visibleText(page, "Robin Host invites you")).toBeVisible();
-  await expect(visibleText(page, "Packaging, Spring launch")).toBeVisible();
+  await expect(visibleText(page, "Packaging Spring launch")).toBeVisible();
   await checkScreen(page, "invitation");
   await button(page, "Copy code").click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(invitation.code);
@@ -153,6 +153,7 @@ test("its recipient verifies the address and may then accept; later invitations 
   const fromMail = await page.context().newPage();
   await fromMail.goto(`/app/verify/${await mailedToken(server, person.email, "verify")}`);
   await expect(visibleText(fromMail, "Address verified")).toBeVisible();
+  await checkScreen(fromMail, "verify-address");
   await expect(button(page, "Accept")).toBeEnabled();
   await expect(visibleText(page, "shows that you hold the address")).toBeVisible();
   await host.post(`/host/invitations/${invitation.id}/withdraw`);

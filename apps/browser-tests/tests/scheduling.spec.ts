@@ -54,6 +54,7 @@ test("a weekly meeting is scheduled in Los Angeles, answered in Taipei, moved an
 
   await button(host, "Edit or invite").click();
   await host.getByLabel("Time", { exact: true }).fill("18:00");
+  await checkScreen(host, "meeting-edit");
   await button(host, "Save changes").click();
   await expect(visibleText(guest, new RegExp(`Jan 16, ${year}, 10:00`))).toBeVisible();
   await button(host, "Cancel meeting").click();
@@ -84,6 +85,7 @@ test("a meeting that starts in another company raises a banner, and shows who is
   const live = await ann.post(`/teams/${team.id}/meetings`, { title: "Late shipment" });
   await expect(visibleText(page, "Live now at Acme")).toBeVisible();
   await checkScreen(page, "meeting-banner");
+  await button(page, "Back").click({ trial: true });
   await button(page, "Join").click();
   await expect(page).toHaveURL(new RegExp(`/c/${company.id}/call/${live.id}`));
   await expect(visibleText(page, "Live now at Acme")).toBeHidden();

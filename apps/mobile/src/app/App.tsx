@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { MeetingBanner } from "../features/meetings/MeetingBanner";
 import { Navigation } from "../navigation/Navigation";
 import { AppFrame } from "../platform/AppFrame";
 import type { Accounts } from "../session/accounts";
@@ -12,6 +13,13 @@ import { ThemeProvider } from "../theme";
 import { HeaderStripContext } from "../ui";
 import { CrashBoundary } from "./CrashBoundary";
 import { Overlays } from "./features";
+
+const underHeaders = (
+  <>
+    <ConnectionBanner />
+    <MeetingBanner />
+  </>
+);
 
 export function App({ accounts }: { accounts: Accounts }): ReactElement | null {
   const { loaded, server, session } = useStore(accounts.state);
@@ -27,7 +35,7 @@ export function App({ accounts }: { accounts: Accounts }): ReactElement | null {
               {session ? (
                 <SessionContext key={session.userId} value={session}>
                   <QueryClientProvider client={session.queryClient}>
-                    <HeaderStripContext value={<ConnectionBanner />}>
+                    <HeaderStripContext value={underHeaders}>
                       <Navigation signedIn overlays={<Overlays />} />
                     </HeaderStripContext>
                   </QueryClientProvider>

@@ -9,7 +9,6 @@ import { RemovalNotice } from "../features/companies/RemovalNotice";
 import { attachDrafts } from "../features/composer/drafts";
 import { attachInvitations } from "../features/invitations/attach";
 import { attachMeetings } from "../features/meetings/attach";
-import { MeetingBanner } from "../features/meetings/MeetingBanner";
 import { attachNotifications } from "../features/notifications/attach";
 import { NotificationTaps } from "../features/notifications/NotificationTaps";
 import { attachPosts } from "../features/posts/attach";
@@ -41,7 +40,6 @@ export function attachFeatures(session: Session): void {
 export function Overlays(): ReactElement {
   return (
     <>
-      <MeetingBanner />
       <CallOverlay />
       <NotificationTaps />
       <RemovalNotice />

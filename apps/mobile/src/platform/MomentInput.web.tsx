@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { radius, space, useColors } from "../theme";
+import { radius, space, typeScale, useColors } from "../theme";
 import type { MomentInputProps } from "./moment-input-props";
 
 export function MomentInput({ label, mode, value, onChange }: MomentInputProps): ReactElement {
@@ -25,16 +25,16 @@ export function MomentInput({ label, mode, value, onChange }: MomentInputProps):
       onChange={({ target }) => change(target.value)}
       onBlur={({ target }) => (target.value = parts[mode])}
       style={{
-        flex: 1,
+        flex: "1 1 8em",
         minWidth: 0,
-        height: 46,
+        minHeight: 46,
         padding: `0 ${space.md}px`,
         border: `1px solid ${colors.border}`,
         borderRadius: radius.field,
         background: colors.field,
         color: colors.text,
         colorScheme,
-        font: "16px system-ui",
+        font: `${typeScale.row.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
       }}
     />
   );

@@ -8,7 +8,9 @@ import { Text } from "./Text";
 
 function initials(name: string): string {
   const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));
-  const letters = (words.length > 0 ? words : [name]).slice(0, 2).map((word) => [...splitGraphemes(word)][0]);
+  // Two Arabic letters would join into a word.
+  const count = /[\u0600-\u06ff]/.test(name) ? 1 : 2;
+  const letters = (words.length > 0 ? words : [name]).slice(0, count).map((word) => [...splitGraphemes(word)][0]);
   return letters.join("").toUpperCase();
 }
 

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { radius, space, useColors } from "../theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
-import { Row } from "./layout";
+import { Row, useLargeType } from "./layout";
 import { Text } from "./Text";
+
+/** A longer message needs the whole width, so its action goes below it. */
+const SHORT_MESSAGE = 60;
 
 export const tones = {
   neutral: { fill: "pressed", text: "secondary", icon: "info" },
@@ -20,6 +23,7 @@ export interface Action {
 }
 
 interface Props {
+  title?: string;
   message: string;
   tone?: keyof typeof tones;
   icon?: IconName;
@@ -27,22 +31,39 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, tone = "info", icon, action, style }: Props): ReactElement {
+export function Banner({ title, message, tone = "info", icon, action, style }: Props): ReactElement {
   const colors = useColors();
   const { fill, text, icon: toneIcon } = tones[tone];
+  const stacked = useLargeType() || message.length > SHORT_MESSAGE;
+  const button = action && <Button small kind="link" {...action} style={stacked ? styles.below : styles.beside} />;
   return (
     <Row role={tone === "error" ? "alert" : "status"} style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      <Icon name={icon ?? toneIcon} size={18} color={text} />
-      <Text variant="secondary" color={text} style={styles.message}>
-        {message}
-      </Text>
-      {action ? <Button small kind="link" {...action} style={styles.action} /> : null}
+      <Row style={styles.body}>
+        <View style={styles.icon}>
+          <Icon name={icon ?? toneIcon} size={18} color={text} />
+        </View>
+        <View style={styles.words}>
+          {title ? (
+            <Text bold color={text}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" color={text}>
+            {message}
+          </Text>
+          {stacked ? button : null}
+        </View>
+      </Row>
+      {stacked ? null : button}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.field, paddingHorizontal: space.md },
-  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
-  action: { marginRight: -space.sm },
+  body: { flex: 1, alignItems: "flex-start", paddingVertical: space.md },
+  icon: { paddingTop: 1 },
+  words: { flex: 1, gap: 2 },
+  beside: { marginRight: -space.sm },
+  below: { alignSelf: "flex-start", marginLeft: -space.md, marginTop: -space.xs, marginBottom: -space.sm },
 });

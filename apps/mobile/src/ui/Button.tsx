@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { Button as PaperButton } from "react-native-paper";
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import { radius, size, space, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
 
 const kinds = {
-  primary: { mode: "contained", fill: "accent", text: "onFill" },
-  success: { mode: "contained", fill: "success", text: "onFill" },
-  danger: { mode: "contained", fill: "danger", text: "onFill" },
-  secondary: { mode: "outlined", fill: "surface", text: "text" },
-  link: { mode: "text", fill: null, text: "accentText" },
-  dangerLink: { mode: "text", fill: null, text: "errorText" },
+  primary: { fill: "accent", text: "onFill" },
+  success: { fill: "success", text: "onFill" },
+  danger: { fill: "danger", text: "onFill" },
+  secondary: { fill: "surface", text: "text" },
+  link: { fill: null, text: "accentText" },
+  dangerLink: { fill: null, text: "errorText" },
 } as const;
 
 interface Props {
@@ -26,6 +27,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Paper's own button cuts its label to one line, which large type cannot spare. */
 export function Button({
   label,
   onPress,
@@ -34,35 +36,51 @@ export function Button({
   busy,
   disabled,
   small,
-  ...rest
+  accessibilityLabel = label,
+  style,
 }: Props): ReactElement {
   const colors = useColors();
-  const { mode, fill, text } = kinds[kind];
+  const { fill, text } = kinds[kind];
+  const ink = disabled ? "muted" : text;
+  const ground = fill && { backgroundColor: colors[disabled && text === "onFill" ? "pressed" : fill] };
+  const outline = kind === "secondary" && { borderWidth: 1, borderColor: colors.border };
   return (
-    <PaperButton
-      mode={mode}
-      buttonColor={fill ? colors[fill] : undefined}
-      textColor={colors[text]}
-      icon={icon && (() => <Icon name={icon} size={18} color={disabled ? "muted" : text} />)}
-      loading={busy}
-      disabled={disabled}
-      onPress={() => (busy ? undefined : void onPress())}
-      accessibilityLabel={rest.accessibilityLabel ?? label}
-      style={[styles.button, rest.style]}
-      contentStyle={[small ? styles.smallContent : styles.content, mode !== "text" && !small && styles.padded]}
-      labelStyle={[small ? styles.smallLabel : styles.label, (icon || busy) && styles.afterIcon]}
-    >
-      {label}
-    </PaperButton>
+    <View style={[styles.button, ground, style]}>
+      <TouchableRipple
+        role="button"
+        aria-label={accessibilityLabel}
+        aria-busy={busy}
+        disabled={disabled}
+        rippleColor={`${colors[ink]}24`}
+        onPress={() => (busy ? undefined : void onPress())}
+        style={[styles.touch, small && styles.small, outline]}
+      >
+        <View style={styles.content}>
+          {busy ? (
+            <ActivityIndicator aria-hidden color={colors[ink]} />
+          ) : icon ? (
+            <Icon name={icon} size={18} color={ink} />
+          ) : null}
+          <Text center selectable={false} variant={small ? "secondary" : "row"} color={ink} style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.button },
-  content: { minHeight: 48 },
-  padded: { paddingHorizontal: space.xs },
-  smallContent: { minHeight: size.touch },
-  label: { fontSize: 16, lineHeight: 22, fontWeight: "600", marginHorizontal: space.lg, flexShrink: 1 },
-  smallLabel: { fontSize: 14, fontWeight: "600", marginHorizontal: space.md, flexShrink: 1 },
-  afterIcon: { marginLeft: space.xxl },
+  button: { maxWidth: "100%", overflow: "hidden", borderRadius: radius.button },
+  touch: {
+    flexGrow: 1,
+    justifyContent: "center",
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
+  small: { minHeight: size.touch, paddingHorizontal: space.md },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.sm },
+  label: { flexShrink: 1, minWidth: 0, fontWeight: "600" },
 });

@@ -1,8 +1,5 @@
-import { usePreventRemove, useNavigation } from "@react-navigation/native";
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, size, space, themedStyles } from "../theme";
+import { createContext, type ReactElement, type ReactNode, use, useState } from "react";
+import { afterLayerCloses } from "../platform/Layer";
 import type { Action } from "./Banner";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
@@ -10,8 +7,7 @@ import { Stack } from "./layout";
 import { ListRow } from "./rows";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-
-const TOAST_MS = 4000;
+import { Toast } from "./Toast";
 
 interface Question {
   title: string;
@@ -42,59 +38,36 @@ export function useDialogs(): Dialogs {
   return dialogs;
 }
 
-/** Asks before the screen closes while it holds text that is not saved. */
-export function useDiscardGuard(unsaved: boolean): void {
-  const navigation = useNavigation();
-  const { confirm } = useDialogs();
-  usePreventRemove(unsaved, ({ data }) => {
-    const message = "What you typed has not been saved.";
-    void confirm({
-      title: "Discard your changes?",
-      message,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      danger: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
-  });
-}
-
 export function DialogsProvider({ children }: { children: ReactNode }): ReactElement {
   const [question, setQuestion] = useState<Question & { resolve: (answer: boolean) => void }>();
   const [menu, setMenu] = useState<{ title: string; actions: SheetAction[] }>();
-  const [toast, setToast] = useState<{ message: string }>();
+  const [toast, setToast] = useState<{ message: string; count: number }>();
   const [dialogs] = useState<Dialogs>(() => ({
     confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
     choose: (title, actions) => setMenu({ title, actions: actions.filter((action) => action !== false) }),
-    toast: (message) => setToast({ message }),
+    toast: (message) => setToast((shown) => ({ message, count: (shown?.count ?? 0) + 1 })),
   }));
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(undefined), TOAST_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
   const answer = (value: boolean): void => {
     setQuestion(undefined);
     question?.resolve(value);
   };
   const run = (action: Action): void => {
     setMenu(undefined);
-    // iOS cannot present a picker or another sheet in the frame that dismisses this one.
-    setTimeout(action.onPress, 50);
+    afterLayerCloses(action.onPress);
   };
   return (
     <DialogsContext value={dialogs}>
       {children}
-      {toast ? <Toast message={toast.message} /> : null}
+      {toast ? <Toast key={toast.count} message={toast.message} /> : null}
       {menu ? (
         <Sheet visible title={menu.title} onClose={() => setMenu(undefined)}>
           {menu.actions.map(({ label, ...action }, index) => (
-            <ListRow key={index} {...action} title={label} onPress={() => run({ label, ...action })} />
+            <ListRow key={index} lines={2} {...action} title={label} onPress={() => run({ label, ...action })} />
           ))}
         </Sheet>
       ) : null}
       {question ? (
-        <Sheet visible layout="form" title={question.title} onClose={() => answer(false)}>
+        <Sheet key={question.message} visible layout="form" title={question.title} onClose={() => answer(false)}>
           <Text color="secondary">{question.message}</Text>
           <Stack gap="sm">
             <Button
@@ -109,27 +82,3 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
     </DialogsContext>
   );
 }
-
-function Toast({ message }: { message: string }): ReactElement {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={[styles.toastLane, { bottom: bottom + 88 }]}>
-      <Text role="status" variant="secondary" color="surface" style={styles.toast}>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
-  toastLane: { position: "absolute", left: space.lg, right: space.lg, alignItems: "center", pointerEvents: "none" },
-  toast: {
-    maxWidth: size.column,
-    overflow: "hidden",
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.button,
-    backgroundColor: colors.text,
-  },
-}));

@@ -6,7 +6,7 @@ import { space, themedStyles } from "../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-/** What every header shows beneath itself: the connection banner. */
+/** What every header shows beneath itself: the state of the connection, and a live meeting. */
 export const HeaderStripContext = createContext<ReactNode>(null);
 
 export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
@@ -44,11 +44,11 @@ export function Header({ title, subtitle, back = true, leading, actions }: Heade
         )}
         {leading}
         <View style={styles.titles}>
-          <Text role="heading" variant="header" color="onHeader" numberOfLines={1}>
+          <Text role="heading" variant="header" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="meta" color="onHeaderMuted" numberOfLines={1}>
+            <Text variant="meta" color="onHeaderMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}
@@ -64,5 +64,5 @@ const useStyles = themedStyles((colors) => ({
   ground: { backgroundColor: colors.header },
   bar: { minHeight: 56, flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: space.xs },
   inset: { width: space.xs },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.xs },
 }));

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "../platform/keyboard";
 import { space, themedStyles } from "../theme";
 import { Header, type HeaderProps } from "./Header";
 import { Column } from "./layout";
+import { QueryView } from "./states";
 
 interface Props extends HeaderProps {
   /** `fill` for a list or a chat, `scroll` for full-width rows, `form` for padded and spaced content. */
@@ -43,6 +44,19 @@ export function Screen({ layout = "fill", footer, children, ...header }: Props):
         </View>
       ) : null}
     </KeyboardAvoidingView>
+  );
+}
+
+type WaitingProps = HeaderProps & Pick<ComponentProps<typeof QueryView>, "query" | "missing">;
+
+/** Stands in for a screen whose data is not there yet, and says why. */
+export function WaitingScreen({ query, missing, ...header }: WaitingProps): ReactElement {
+  return (
+    <Screen {...header}>
+      <QueryView query={query} missing={missing}>
+        {() => null}
+      </QueryView>
+    </Screen>
   );
 }
 

@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { pointerOnly } from "../platform/focus";
 import { KeyboardAvoidingView } from "../platform/keyboard";
+import { Layer } from "../platform/Layer";
 import { radius, size, space, themedStyles } from "../theme";
 import { IconButton } from "./IconButton";
 import { Row, useWide } from "./layout";
@@ -30,9 +32,9 @@ function OpenSheet({ title, onClose, layout = "rows", children }: Omit<Props, "v
     Animated.timing(rise, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== "web" }).start();
   }, [rise]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden {...pointerOnly} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[
             styles.sheet,
@@ -57,7 +59,7 @@ function OpenSheet({ title, onClose, layout = "rows", children }: Omit<Props, "v
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -82,7 +84,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.border,
   },
-  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.xs },
-  title: { flex: 1 },
+  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.xs, alignItems: "flex-start" },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   form: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm, gap: space.lg },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
+import { textScale } from "../platform/text-scale";
 import { type Colors, typeScale, useColors } from "../theme";
 
 interface Props extends TextProps {
@@ -9,17 +10,28 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+/** A phone obeys `maxFontSizeMultiplier` by itself. In a browser the scale is already in the style. */
+function capped(variant: keyof typeof typeScale, most?: number | null): TextStyle | null {
+  if (!most || textScale <= most) return null;
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize: (fontSize * most) / textScale, lineHeight: (lineHeight * most) / textScale };
+}
+
 export function Text({ variant = "body", color = "text", bold, center, style, ...props }: Props): ReactElement {
   const colors = useColors();
+  // Titles are large already, so they grow less.
+  const most = props.maxFontSizeMultiplier ?? (variant === "title" || variant === "display" ? 1.5 : undefined);
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={most}
       style={[
         styles[variant],
         { color: colors[color] },
         props.numberOfLines !== undefined && styles.label,
         bold && styles.bold,
         center && styles.center,
+        capped(variant, most),
         style,
       ]}
     />
@@ -29,7 +41,7 @@ export function Text({ variant = "body", color = "text", bold, center, style, ..
 const styles = StyleSheet.create({
   ...typeScale,
   // A name in a right-to-left script stays beside its picture. Running text follows its own direction.
-  label: { textAlign: "left" },
+  label: { textAlign: "left", minWidth: 0 },
   bold: { fontWeight: "700" },
-  center: { textAlign: "center" },
+  center: { textAlign: "center", maxWidth: "100%" },
 });

@@ -1,16 +1,14 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
-import { radius, size, space, themedStyles, useColors } from "../theme";
+import { radius, size, space, themedStyles, typeScale, useColors } from "../theme";
+import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps, FieldProps {
   label: string;
   /** Leaves the label to screen readers. */
   hideLabel?: boolean;
-  hint?: string;
-  error?: string | null;
   /** Inside the box, before and after the text. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -31,13 +29,14 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
-    <View style={styles.field}>
-      {hideLabel ? null : (
-        <Text aria-hidden variant="secondary" color="secondary" style={styles.label}>
-          {label}
-        </Text>
-      )}
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          Boolean(error) && (focused ? styles.invalidFocused : styles.invalid),
+        ]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -65,16 +64,7 @@ export function TextField({
         ) : null}
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" variant="secondary" color="errorText">
-          {error}
-        </Text>
-      ) : hint ? (
-        <Text variant="meta" color="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
@@ -108,8 +98,6 @@ export function SearchField({ label, value, onChangeText }: SearchProps): ReactE
 }
 
 const useStyles = themedStyles((colors) => ({
-  field: { gap: 6 },
-  label: { fontWeight: "600" },
   box: {
     flexDirection: "row",
     alignItems: "center",
@@ -119,14 +107,15 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
-  invalid: { borderColor: colors.errorText, boxShadow: `0 0 0 1px ${colors.errorText}` },
+  invalid: { borderColor: colors.errorText },
+  invalidFocused: { borderColor: colors.errorText, boxShadow: `0 0 0 1px ${colors.errorText}` },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: size.touch + 2,
     paddingHorizontal: space.md,
     paddingVertical: 10,
-    fontSize: 16,
+    fontSize: typeScale.row.fontSize,
     color: colors.text,
     outlineStyle: "solid",
     outlineWidth: 0,

@@ -1,5 +1,6 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { messageOf, Refusal } from "@partners/client/errors";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import {
   type Control,
@@ -13,6 +14,7 @@ import {
 } from "react-hook-form";
 import type * as z from "zod";
 import { Banner } from "./Banner";
+import { useDialogs } from "./Dialogs";
 import { TextField, type TextFieldProps } from "./TextField";
 
 interface SchemaForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
@@ -41,6 +43,28 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   });
   const { isSubmitting: busy, isDirty: dirty } = form.formState;
   return { ...form, submit: () => (busy ? undefined : void submit()), busy, dirty };
+}
+
+/** Asks before the screen closes while it holds text that is not saved. */
+export function useDiscardGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirm({
+      title: "Discard your changes?",
+      message: "What you typed has not been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      danger: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+}
+
+/** Makes a refusal with this status an error of one field. Any other failure stays as it is. */
+export function refusalAt(error: unknown, status: number, field: string, wording?: string): unknown {
+  if (!(error instanceof Refusal) || error.status !== status) return error;
+  const { code, message } = error;
+  return new Refusal(status, { code, message, fields: { [field]: wording ?? message } });
 }
 
 interface ControlProps<Input extends FieldValues, Output> {

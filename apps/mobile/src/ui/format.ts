@@ -35,6 +35,14 @@ export const formatCount = (count: number): string => (count > 99 ? "99+" : Stri
 export const plural = (count: number, one: string, many: string = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** For a name inside the app's own words: one in Arabic or Hebrew would otherwise turn the sentence round. */
+export const isolate = (name: string): string => (RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name);
+
+/** "Mei Lin · Buyer", without the facts that are missing. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(" · ");
+
 const fold = (text: string): string => text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
 
 /** Whether any of the texts contains what was typed, whatever its case and accents. */

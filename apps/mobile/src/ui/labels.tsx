@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { radius, space, themedStyles, useColors } from "../theme";
+import { Pressable, View } from "react-native";
+import { radius, size, space, themedStyles, useColors } from "../theme";
 import { tones } from "./Banner";
 import { formatCount } from "./format";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./layout";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 /** An unread count. Nothing shows for zero. */
 export function Badge({ count, quiet }: { count: number; quiet?: boolean }): ReactElement | null {
@@ -14,7 +13,7 @@ export function Badge({ count, quiet }: { count: number; quiet?: boolean }): Rea
   if (count <= 0) return null;
   return (
     <View role="img" aria-label={`${count} unread`} style={[styles.badge, quiet && styles.quietBadge]}>
-      <Text variant="meta" bold color={quiet ? "secondary" : "onFill"}>
+      <Text variant="meta" bold maxFontSizeMultiplier={1.3} color={quiet ? "secondary" : "onFill"}>
         {formatCount(count)}
       </Text>
     </View>
@@ -53,17 +52,20 @@ interface ChipProps {
 export function Chip({ label, selected, onPress, role = "radio" }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      role={role}
-      aria-checked={selected}
-      hitSlop={4}
-      onPress={onPress}
-      style={[styles.chip, selected && styles.selectedChip]}
-    >
-      <Text variant="secondary" color={selected ? "accentText" : "secondary"} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
+    <Pressable role={role} aria-checked={selected} onPress={onPress} style={styles.reach}>
+      {({ pressed }) => (
+        <View style={[styles.chip, selected && styles.selectedChip, pressed && styles.pressedChip]}>
+          <Text
+            variant="secondary"
+            color={selected ? "accentText" : "secondary"}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
+      )}
+    </Pressable>
   );
 }
 
@@ -71,22 +73,25 @@ const useStyles = themedStyles((colors) => ({
   badge: {
     minWidth: 22,
     paddingHorizontal: 6,
-    paddingVertical: 3,
+    minHeight: 22,
+    justifyContent: "center",
     borderRadius: radius.card,
     alignItems: "center",
     backgroundColor: colors.danger,
   },
   quietBadge: { backgroundColor: colors.border },
-  capsule: { flexShrink: 1, maxWidth: 200, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6 },
+  capsule: { flexShrink: 1, maxWidth: "100%", paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6 },
   label: { flexShrink: 1, fontWeight: "600" },
+  // A chip looks 36 high, and takes a thumb's 44.
+  reach: { maxWidth: 300, marginVertical: -space.xs, paddingVertical: space.xs, borderRadius: radius.card },
   chip: {
-    minHeight: 36,
-    maxWidth: 240,
+    minHeight: size.touch - space.sm,
     justifyContent: "center",
     paddingHorizontal: space.md,
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  pressedChip: { backgroundColor: colors.pressed },
   selectedChip: { backgroundColor: colors.selected, borderColor: colors.accentText },
 }));

@@ -1,17 +1,21 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { textScale } from "../platform/text-scale";
 import { size, space } from "../theme";
 
 /** True on a laptop or a large tablet. */
 export const useWide = (): boolean => useWindowDimensions().width >= size.wide;
 
+/** True when the person has made text so large that things which sit side by side must be stacked. */
+export const useLargeType = (): boolean => useWindowDimensions().fontScale * textScale >= 1.4;
+
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
 }
 
-/** Children side by side, centred on one line. */
-export function Row({ gap = "sm", style, ...props }: StackProps): ReactElement {
-  return <View {...props} style={[styles.row, { gap: space[gap] }, style]} />;
+/** Children side by side, centred on one line, or with `wrap` on as many as they need. */
+export function Row({ gap = "sm", wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
+  return <View {...props} style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} />;
 }
 
 /** Children one below the other. */
@@ -26,5 +30,6 @@ export function Column({ style, ...props }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
   column: { width: "100%", maxWidth: size.column, alignSelf: "center" },
 });

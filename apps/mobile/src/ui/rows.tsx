@@ -3,7 +3,7 @@ import { type PressableProps, StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { space, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
-import { Row } from "./layout";
+import { Row, useLargeType } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -14,7 +14,9 @@ interface RowProps extends Pick<PressableProps, "role" | "aria-label" | "aria-ch
   tag?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
+  /** Goes below the texts in large type, unless it is `compact`. */
   trailing?: ReactNode;
+  compact?: boolean;
   chevron?: boolean;
   unread?: boolean;
   danger?: boolean;
@@ -30,6 +32,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  compact,
   chevron,
   unread,
   danger,
@@ -37,31 +40,34 @@ export function ListRow({
   onPress,
   ...pressable
 }: RowProps): ReactElement {
+  const large = useLargeType();
+  const numberOfLines = large ? 2 * lines : lines;
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={danger ? "errorText" : "muted"} /> : leading}
       <View style={styles.texts}>
-        <Row>
+        <Row wrap={large} style={styles.heading}>
           <Text
             variant="row"
             bold={unread}
             color={danger ? "errorText" : "text"}
-            numberOfLines={lines}
+            numberOfLines={numberOfLines}
             style={styles.title}
           >
             {title}
           </Text>
-          {tag}
+          {tag ? <View style={large ? styles.title : styles.tag}>{tag}</View> : null}
         </Row>
         {subtitle && typeof subtitle === "string" ? (
-          <Text variant="secondary" color={unread ? "secondary" : "muted"} numberOfLines={lines}>
+          <Text variant="secondary" color={unread ? "secondary" : "muted"} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : (
           subtitle || null
         )}
+        {large && trailing && !compact ? <View style={styles.below}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {large && !compact ? null : trailing}
       {chevron ? <Icon name="chevron-right" size={18} /> : null}
     </>
   );
@@ -94,22 +100,21 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): R
       color={colors.accentText}
     />
   );
-  return <ListRow lines={3} {...row} trailing={control} />;
+  return <ListRow lines={3} {...row} compact trailing={control} />;
 }
 
 export function CheckboxRow({ value, onChange, ...row }: ToggleProps): ReactElement {
   const mark = <Icon name={value ? "square-check" : "square"} size={24} color={value ? "accentText" : "muted"} />;
-  return <ListRow {...row} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} trailing={mark} />;
+  return (
+    <ListRow {...row} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} compact trailing={mark} />
+  );
 }
 
-export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactElement {
+export function SectionHeader({ title }: { title: string }): ReactElement {
   return (
-    <Row style={styles.section}>
-      <Text role="heading" aria-level={2} variant="secondary" bold color="muted" style={styles.texts}>
-        {title}
-      </Text>
-      {trailing}
-    </Row>
+    <Text role="heading" aria-level={2} variant="secondary" bold color="muted" style={styles.section}>
+      {title}
+    </Text>
   );
 }
 
@@ -123,7 +128,10 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  title: { flexShrink: 1 },
+  heading: { rowGap: 0 },
+  title: { flexShrink: 1, maxWidth: "100%" },
+  tag: { maxWidth: "45%" },
+  below: { alignItems: "flex-start", paddingTop: space.xs },
   disabled: { opacity: 0.5 },
   section: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
 });

@@ -27,10 +27,12 @@ export function EmptyState({ icon, title, message, action, children }: EmptyProp
           {title}
         </Text>
       ) : null}
-      <Text color="muted" center style={styles.message}>
-        {message}
-      </Text>
-      {action ? <Button small {...action} /> : null}
+      <View style={styles.message}>
+        <Text color="muted" center>
+          {message}
+        </Text>
+      </View>
+      {action ? <Button {...action} style={styles.action} /> : null}
       {children}
     </View>
   );
@@ -73,5 +75,6 @@ export function QueryView<Data>({ query, missing, children }: QueryViewProps<Dat
 const useStyles = themedStyles((colors) => ({
   state: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.md, padding: space.xxl },
   tile: { padding: space.lg, borderRadius: radius.sheet, backgroundColor: colors.pressed },
-  message: { maxWidth: 320 },
+  message: { width: "100%", maxWidth: 320 },
+  action: { marginTop: space.xs },
 }));

@@ -12,6 +12,7 @@ import {
   FormField,
   ListRow,
   QueryView,
+  Row,
   Screen,
   Sheet,
   Stack,
@@ -75,16 +76,18 @@ function Addresses({ account }: { account: Account }): ReactElement {
         return (
           <ListRow
             key={email}
-            lines={2}
+            lines={6}
             title={email}
-            subtitle={email === account.email && "You sign in with it"}
-            chevron={!settled}
-            trailing={
-              <Capsule
-                tone={verified ? "success" : "warning"}
-                label={verified ? "Verified" : linkSent ? "Link sent" : "Not verified"}
-              />
+            subtitle={
+              <Row wrap style={styles.facts}>
+                <Capsule
+                  tone={verified ? "success" : "warning"}
+                  label={verified ? "Verified" : linkSent ? "Link sent" : "Not verified"}
+                />
+                {email === account.email ? <Capsule icon="key-round" label="You sign in with it" /> : null}
+              </Row>
             }
+            chevron={!settled}
             onPress={settled ? undefined : () => offer(address)}
           />
         );
@@ -139,4 +142,4 @@ function SignInAddressSheet({ email, onClose }: { email: string; onClose: () => 
   );
 }
 
-const styles = StyleSheet.create({ padded: { padding: space.lg } });
+const styles = StyleSheet.create({ padded: { padding: space.lg }, facts: { marginTop: space.xs, rowGap: space.xs } });

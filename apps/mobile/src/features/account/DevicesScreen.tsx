@@ -45,7 +45,7 @@ export function DevicesScreen(): ReactElement {
   }
 
   return (
-    <Screen layout="scroll" title="Devices">
+    <Screen layout="scroll" title="Signed-in devices">
       <QueryView query={query}>
         {(devices) => (
           <>
@@ -56,6 +56,7 @@ export function DevicesScreen(): ReactElement {
               <ListRow
                 key={device.id}
                 icon="smartphone"
+                lines={2}
                 title={nameOf(device)}
                 subtitle={
                   device.current

@@ -94,6 +94,7 @@ export function CardForm({ companyId, companyName, card, staff, onSaved, childre
         onSubmitEditing={submit}
         leading={
           <CountryPicker
+            brief={phone.startsWith("+")}
             value={countryOf(phone) ?? country}
             onChange={(chosen) => {
               setValue("country", chosen, { shouldDirty: true });

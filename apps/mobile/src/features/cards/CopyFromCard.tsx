@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useCompanies } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Button, CheckboxRow, ListRow, Sheet, Stack, Text } from "../../ui";
+import { Avatar, Button, CheckboxRow, isolate, joinFacts, ListRow, Sheet, Stack, Text } from "../../ui";
 import { draftOf } from "./card-draft";
 
 const fields = [
@@ -38,7 +38,7 @@ export function CopyFromCard({ companyId, onCopy }: Props): ReactElement | null 
       />
       <Sheet
         visible={step !== "closed"}
-        title={source ? `Copy from ${source.name}` : "Which card?"}
+        title={source ? `Copy from ${isolate(source.name)}` : "Which card?"}
         onClose={() => setStep("closed")}
       >
         {source ? (
@@ -55,7 +55,7 @@ export function CopyFromCard({ companyId, onCopy }: Props): ReactElement | null 
               key={company.id}
               chevron
               title={company.name}
-              subtitle={[company.card.displayName, company.card.title].filter(Boolean).join(" · ")}
+              subtitle={joinFacts(company.card.displayName, company.card.title)}
               leading={<Avatar name={company.name} url={company.logoUrl} />}
               onPress={() => setStep(company)}
             />
@@ -76,6 +76,7 @@ function FieldChoice({ card, onCopy }: { card: ProfileCard; onCopy: (names: Copi
         <CheckboxRow
           key={name}
           title={label}
+          lines={3}
           subtitle={name === "photoUrl" ? <Avatar name={card.displayName} url={card.photoUrl} /> : values[name]}
           value={ticked.includes(name)}
           onChange={(on) => setTicked(on ? [...ticked, name] : ticked.filter((other) => other !== name))}

@@ -17,8 +17,8 @@ interface Props {
   onChange: (country: CountryCode) => void;
 }
 
-/** Sits inside the phone field, before the number. */
-export function CountryPicker({ value, onChange }: Props): ReactElement {
+/** Sits inside the phone field, before the number. It is `brief` when the number has its own prefix. */
+export function CountryPicker({ value, onChange, brief }: Props & { brief: boolean }): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { name, prefix } = describe(value);
@@ -29,7 +29,7 @@ export function CountryPicker({ value, onChange }: Props): ReactElement {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Text variant="row">{`${value} ${prefix}`}</Text>
+        <Text variant="row">{brief ? value : `${value} ${prefix}`}</Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <Sheet visible={open} layout="fill" title="Country" onClose={() => setOpen(false)}>
@@ -48,9 +48,10 @@ export function CountryPicker({ value, onChange }: Props): ReactElement {
 function CountryList({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const [search, setSearch] = useState("");
+  const collator = new Intl.Collator();
   const all = getCountries()
     .map(describe)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => collator.compare(a.name, b.name));
   return (
     <>
       <View style={styles.search}>
@@ -65,7 +66,9 @@ function CountryList({ value, onChange }: Props): ReactElement {
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
+            lines={2}
             tag={item.code === value && <Icon name="check" size={18} color="accentText" />}
+            compact
             trailing={<Text color="muted">{item.prefix}</Text>}
             onPress={() => onChange(item.code)}
           />

@@ -5,10 +5,17 @@ import { type ReactElement, useRef, useState } from "react";
 import { type GestureResponderEvent, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { type CroppedPhoto, photos, type Picture } from "../../platform/photos";
 import { radius, space } from "../../theme";
-import { Banner, Button, IconButton, Row, Sheet, Stack, Text } from "../../ui";
+import { Banner, Button, IconButton, Row, Sheet, Stack, Text, useLargeType } from "../../ui";
 import { adjustSquare, centredSquare, inWholePixels } from "./crop";
 
 const ZOOM_STEP = 1.25;
+/** How far an arrow key moves the square, as a part of its side. */
+const NUDGES: Record<string, number[]> = {
+  ArrowLeft: [-0.1, 0],
+  ArrowRight: [0.1, 0],
+  ArrowUp: [0, -0.1],
+  ArrowDown: [0, 0.1],
+};
 
 /** Where the fingers are between them, and how far apart. */
 function gripOf({ nativeEvent: { touches } }: GestureResponderEvent) {
@@ -29,7 +36,8 @@ interface Props {
 
 export function CropSheet({ picture, onClose }: Props): ReactElement {
   const window = useWindowDimensions();
-  const frame = Math.min(window.width - 2 * space.lg, window.height * 0.45, 400);
+  const large = useLargeType();
+  const frame = Math.min(window.width - 2 * space.lg, window.height * (large ? 0.3 : 0.45), 400);
   const [square, setSquare] = useState(() => centredSquare(picture));
   const grip = useRef<ReturnType<typeof gripOf>>(null);
   const crop = useMutation({
@@ -47,12 +55,20 @@ export function CropSheet({ picture, onClose }: Props): ReactElement {
     });
   }
   const zoomBy = (zoom: number): void => setSquare(adjustSquare(picture, square, { zoom }));
+  const keys: object = {
+    tabIndex: 0,
+    onKeyDown({ key }: { key: string }) {
+      const [dx, dy] = (NUDGES[key] ?? []).map((part) => part * square.side);
+      setSquare(adjustSquare(picture, square, { dx, dy }));
+    },
+  };
   const scale = frame / square.side;
 
   return (
     <Sheet visible layout="fill" title="Crop your photo" onClose={() => onClose()}>
       <Stack gap="md" style={styles.body}>
         <View
+          {...keys}
           role="img"
           aria-label="The part of the photo that is kept"
           onStartShouldSetResponder={() => true}
@@ -78,7 +94,7 @@ export function CropSheet({ picture, onClose }: Props): ReactElement {
         </View>
         <Row style={styles.controls}>
           <IconButton icon="zoom-out" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-          <Text variant="secondary" color="muted">
+          <Text center variant="secondary" color="muted" style={styles.help}>
             Drag to move, pinch to zoom
           </Text>
           <IconButton icon="zoom-in" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
@@ -99,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.video,
     ...Platform.select({ web: { touchAction: "none", userSelect: "none" } as const }),
   },
+  help: { flexShrink: 1 },
   controls: { justifyContent: "center" },
   use: { marginTop: "auto" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useAppNavigation } from "../../navigation";
 import { patchCompany, useCompany, useSession } from "../../session";
-import { useDialogs } from "../../ui";
+import { isolate, useDialogs } from "../../ui";
 import { VerifyOffer } from "../account/VerifyOffer";
 import { CardForm } from "./CardForm";
 
@@ -18,7 +18,7 @@ export function EditCardScreen(): ReactElement {
       staff={card.staff}
       onSaved={(saved) => {
         patchCompany(session, id, { card: saved });
-        toast(`Your card at ${name} is saved`);
+        toast(`Your card at ${isolate(name)} is saved`);
         navigation.goBack();
       }}
     >

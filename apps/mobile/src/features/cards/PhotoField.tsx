@@ -17,7 +17,7 @@ export function PhotoField({ photo, onChange }: Props): ReactElement {
   const button = { small: true, kind: "secondary", style: styles.button } as const;
   return (
     <Stack gap="sm">
-      <Row style={styles.buttons}>
+      <Row wrap>
         <Button {...button} icon="camera" label="Take photo" onPress={() => pick("camera")} />
         <Button {...button} icon="image" label="Choose photo" onPress={() => pick("gallery")} />
       </Row>
@@ -44,4 +44,4 @@ export function PhotoField({ photo, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: "wrap" }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

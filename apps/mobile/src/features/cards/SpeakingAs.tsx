@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useCompanies } from "../../session";
-import { Avatar, Row, Text } from "../../ui";
+import { Avatar, isolate, Row, Text } from "../../ui";
 
 interface Props {
   companyId: string;
@@ -17,15 +17,19 @@ export function SpeakingAs({ companyId, audience }: Props): ReactElement | null 
   return (
     <Row>
       <Avatar name={displayName} url={photoUrl} size={20} />
-      <Text variant="meta" color="muted" numberOfLines={2} style={styles.text}>
-        As{" "}
-        <Text variant="meta" bold color="secondary">
-          {displayName}
+      {/* Two pieces, so that long names never push the audience out of sight. */}
+      <Row wrap style={styles.words}>
+        <Text variant="meta" color="muted" numberOfLines={1}>
+          As{" "}
+          <Text variant="meta" bold color="secondary">
+            {isolate(displayName)}
+          </Text>
+          {` at ${isolate(company.name)}${audience && ", "}`}
         </Text>
-        {` at ${company.name}${audience && `, to ${audience}`}`}
-      </Text>
+        {audience ? <Text variant="meta" color="muted" numberOfLines={1}>{`to ${isolate(audience)}`}</Text> : null}
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1, rowGap: 0, columnGap: 3 } });

@@ -1,10 +1,9 @@
-import { Refusal } from "@partners/client/errors";
 import { RedeemInput } from "@partners/contracts/invitations";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useSession } from "../../session";
-import { Button, FormError, FormField, Stack, useSchemaForm } from "../../ui";
+import { Button, FormError, FormField, refusalAt, Stack, useSchemaForm } from "../../ui";
 import { invitationQuery } from "./queries";
 import { UNKNOWN_CODE } from "./standing";
 
@@ -16,8 +15,7 @@ export function EnterCode({ onOpened }: { onOpened?: () => void }): ReactElement
     try {
       await session.queryClient.fetchQuery(invitationQuery(session, code));
     } catch (error) {
-      if (!(error instanceof Refusal && error.status === 404)) throw error;
-      throw new Refusal(404, { code: error.code, message: error.message, fields: { code: UNKNOWN_CODE } });
+      throw refusalAt(error, 404, "code", UNKNOWN_CODE);
     }
     setTimesOpened(timesOpened + 1);
     onOpened?.();
@@ -56,4 +54,7 @@ function CodeForm({
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: 2, textTransform: "uppercase" } });
+const styles = StyleSheet.create({
+  // Android would double the letters of a transformed field. A phone's keyboard types capitals here anyway.
+  code: { letterSpacing: 2, ...Platform.select({ web: { textTransform: "uppercase" } as const }) },
+});

@@ -6,8 +6,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation, useOpen } from "../../navigation";
 import { reloadCompanies, useOnline, useSession } from "../../session";
-import { Banner, Button, Row, Text, useDialogs } from "../../ui";
-import { SwitchAccountButton } from "../account/SwitchAccountButton";
+import { Banner, Button, isolate, Row, Text, useDialogs } from "../../ui";
 import { refreshInvitations, storeInvitation, useInvitations } from "./queries";
 import { standingOf } from "./standing";
 
@@ -18,7 +17,7 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
   const online = useOnline();
   const { confirm, toast } = useDialogs();
   const listed = useInvitations().data?.some((each) => each.id === invitation.id);
-  const { id, code, companyId, companyName, status, reason, membership } = invitation;
+  const { id, companyId, companyName, status, reason, membership } = invitation;
 
   async function proceed(accepted: Invitation): Promise<void> {
     if (accepted.membership === "needs_card") navigation.replace("CardSetup", { companyId });
@@ -47,7 +46,7 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
   });
 
   async function decline(): Promise<void> {
-    const message = `${companyName} will be told. To join later you need a new invitation.`;
+    const message = `${isolate(companyName)} will be told. To join later you need a new invitation.`;
     if (
       await confirm({ title: "Decline this invitation?", message, confirmLabel: "Decline invitation", danger: true })
     ) {
@@ -71,7 +70,7 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
         </Text>
       ) : null}
       {status === "expired" && invitation.renewalAskedAt ? (
-        <Banner tone="success" message={`${companyName} has your request for a new invitation.`} />
+        <Banner tone="success" message={`${isolate(companyName)} has your request for a new invitation.`} />
       ) : invitation.canAskForRenewal ? (
         <Button
           label="Ask for a new invitation"
@@ -80,13 +79,7 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
           onPress={() => answer.mutate("ask-renewal")}
         />
       ) : null}
-      {reason === "addressed_to_another" ? (
-        <Button kind="secondary" label="Verify another address" onPress={() => navigation.navigate("Addresses")} />
-      ) : null}
-      {reason === "addressed_to_another" || reason === "used" ? (
-        <SwitchAccountButton returnTo={{ name: "Invitation", params: { code } }} />
-      ) : null}
-      <Row gap="md">
+      <Row wrap gap="md">
         {answerable ? (
           <Button
             kind="secondary"
@@ -117,4 +110,4 @@ export function InvitationActions({ invitation }: { invitation: Invitation }): R
   );
 }
 
-const styles = StyleSheet.create({ accept: { flex: 1 } });
+const styles = StyleSheet.create({ accept: { flexGrow: 1 } });

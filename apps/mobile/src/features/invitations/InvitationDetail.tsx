@@ -2,11 +2,26 @@ import { formatCode, type Invitation } from "@partners/contracts/invitations";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { radius, space, themedStyles, useColors } from "../../theme";
-import { Avatar, formatDayAndTime, Icon, IconButton, type IconName, Row, Stack, Text, useDialogs } from "../../ui";
-import { tones } from "../../ui/Banner";
+import { useAppNavigation } from "../../navigation";
+import { radius, space, themedStyles } from "../../theme";
+import {
+  Avatar,
+  Banner,
+  Button,
+  formatDayAndTime,
+  Icon,
+  IconButton,
+  type IconName,
+  isolate,
+  Row,
+  Stack,
+  Text,
+  useDialogs,
+  useLargeType,
+} from "../../ui";
+import { SwitchAccountButton } from "../account/SwitchAccountButton";
 import { VerifyOffer } from "../account/VerifyOffer";
-import { type Standing, standingOf } from "./standing";
+import { standingOf } from "./standing";
 
 export function InvitationDetail({ invitation }: { invitation: Invitation }): ReactElement {
   const styles = useStyles();
@@ -23,11 +38,11 @@ export function InvitationDetail({ invitation }: { invitation: Invitation }): Re
           {companyName}
         </Text>
         <Text color="secondary" center>
-          {standing ? `Invitation from ${inviterName}` : `${inviterName} invites you ${purpose}`}
+          {standing ? `Invitation from ${isolate(inviterName)}` : `${isolate(inviterName)} invites you ${purpose}`}
         </Text>
       </Stack>
-      {standing ? <StandingNotice {...standing} /> : null}
-      {reason === "addressed_to_another" ? <VerifyOffer benefit="if the invitation came there" /> : null}
+      {standing ? <Banner {...standing} /> : null}
+      {reason === "addressed_to_another" || reason === "used" ? <OtherWaysIn invitation={invitation} /> : null}
       {note ? (
         <Text selectable color="secondary" style={styles.note}>
           {note}
@@ -35,7 +50,10 @@ export function InvitationDetail({ invitation }: { invitation: Invitation }): Re
       ) : null}
       <View style={styles.facts}>
         {teams.length > 0 ? (
-          <Fact label={teams.length === 1 ? "Team" : "Teams"} value={teams.map(({ name }) => name).join(", ")} />
+          <Fact
+            label={teams.length === 1 ? "Team" : "Teams"}
+            value={teams.map(({ name }) => isolate(name)).join("\n")}
+          />
         ) : null}
         {status === "pending" || (status === "expired" && reason === null) ? (
           <Fact label={status === "pending" ? "Expires" : "Expired"} value={formatDayAndTime(invitation.expiresAt)} />
@@ -55,32 +73,35 @@ export function InvitationDetail({ invitation }: { invitation: Invitation }): Re
   );
 }
 
-function StandingNotice({ tone, title, message }: Standing): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
-  const { fill, text } = tones[tone];
+/** The invitation may belong to another address or another account of the same person. */
+function OtherWaysIn({ invitation: { code, reason } }: { invitation: Invitation }): ReactElement {
+  const navigation = useAppNavigation();
   return (
-    <Stack gap="xs" role="status" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Text variant="row" bold color={text}>
-        {title}
-      </Text>
-      <Text variant="secondary" color={text}>
-        {message}
-      </Text>
+    <Stack gap="sm">
+      {reason === "addressed_to_another" ? (
+        <>
+          <VerifyOffer benefit="if the invitation came there" />
+          <Button kind="secondary" label="Verify another address" onPress={() => navigation.navigate("Addresses")} />
+        </>
+      ) : null}
+      <SwitchAccountButton returnTo={{ name: "Invitation", params: { code } }} />
     </Stack>
   );
 }
 
 function Fact({ label, value, children }: { label: string; value: string; children?: ReactNode }): ReactElement {
   const styles = useStyles();
+  const large = useLargeType();
   return (
     <Row style={styles.fact}>
-      <Text variant="secondary" color="muted" style={styles.label}>
-        {label}
-      </Text>
-      <Text selectable style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.pair, !large && styles.sideBySide]}>
+        <Text variant="secondary" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        <Text selectable style={styles.value}>
+          {value}
+        </Text>
+      </View>
       {children}
     </Row>
   );
@@ -91,7 +112,7 @@ function Visibility({ invitation: { companyName, recipientOnly } }: { invitation
   const points: { icon: IconName; title: string; text: string }[] = [
     {
       icon: "eye",
-      title: `${companyName} will see`,
+      title: `${isolate(companyName)} will see`,
       text: `The card that you make for it, and what you write and share there.${recipientOnly ? " Accepting also shows that you hold the address it wrote to." : ""}`,
     },
     {
@@ -121,12 +142,13 @@ function Visibility({ invitation: { companyName, recipientOnly } }: { invitation
 
 const useStyles = themedStyles((colors) => ({
   hero: { alignItems: "center", paddingTop: space.sm },
-  notice: { padding: space.md, borderRadius: radius.field },
   note: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.pressed },
   facts: { borderTopWidth: 1, borderTopColor: colors.border },
   fact: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  pair: { flex: 1, paddingVertical: space.md },
+  sideBySide: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
   label: { minWidth: 88 },
-  value: { flex: 1, paddingVertical: space.md },
+  value: { flexShrink: 1, minWidth: 0 },
   point: { alignItems: "flex-start" },
   pointText: { flex: 1 },
 }));

@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { clamp } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { useSession, useSessionState } from "../../session";
-import { EmptyState, QueryView, Screen } from "../../ui";
+import { Banner, EmptyState, QueryView, Screen } from "../../ui";
 import { EnterCode } from "./EnterCode";
 import { InvitationActions } from "./InvitationActions";
 import { InvitationDetail } from "./InvitationDetail";
@@ -34,7 +34,7 @@ export function InvitationScreen({ code }: { code: string }): ReactElement {
   if (!wellFormed || (query.error instanceof Refusal && query.error.status === 404)) {
     return (
       <Screen layout="form" title="Invitation">
-        <EmptyState icon="ticket" title="Invitation not found" message={UNKNOWN_CODE} />
+        <Banner tone="warning" title="Invitation not found" message={UNKNOWN_CODE} />
         <EnterCode />
       </Screen>
     );

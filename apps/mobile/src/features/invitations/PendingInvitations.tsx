@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompanies } from "../../session";
 import { radius, space, themedStyles } from "../../theme";
-import { Avatar, Capsule, ListRow, Stack } from "../../ui";
+import { Avatar, Capsule, isolate, ListRow, Row, Stack, Text } from "../../ui";
 import { VerifyOffer } from "../account/VerifyOffer";
 import { useInvitations } from "./queries";
 
@@ -32,21 +32,24 @@ function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement
   const accepted = invitation.membership === "needs_card";
   const lapsed = invitation.status === "expired";
   const closed = invitation.reason === "withdrawn" ? "Withdrawn" : "Expired";
+  const standing = accepted
+    ? ({ tone: "warning", label: "Finish setup" } as const)
+    : ({ tone: lapsed ? "neutral" : "success", label: lapsed ? closed : "Invitation" } as const);
   return (
     <View style={[styles.card, lapsed && styles.lapsed]}>
       <ListRow
         unread={!lapsed}
         chevron
         title={companyName}
-        subtitle={accepted ? "Your card is missing" : `From ${inviterName}`}
-        leading={<Avatar name={companyName} url={companyLogoUrl} size={44} />}
-        trailing={
-          accepted ? (
-            <Capsule tone="warning" label="Finish setup" />
-          ) : (
-            <Capsule tone={lapsed ? "neutral" : "success"} label={lapsed ? closed : "Invitation"} />
-          )
+        subtitle={
+          <Row wrap style={styles.facts}>
+            <Capsule {...standing} />
+            <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.detail}>
+              {accepted ? "Add your card" : `From ${isolate(inviterName)}`}
+            </Text>
+          </Row>
         }
+        leading={<Avatar name={companyName} url={companyLogoUrl} size={44} />}
         onPress={() =>
           accepted ? navigation.navigate("CardSetup", { companyId }) : navigation.navigate("Invitation", { code })
         }
@@ -58,5 +61,7 @@ function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement
 const useStyles = themedStyles((colors) => ({
   list: { marginHorizontal: space.lg, marginVertical: space.md },
   card: { overflow: "hidden", borderRadius: radius.card, backgroundColor: colors.selected },
+  facts: { rowGap: 2, marginTop: 2 },
+  detail: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
   lapsed: { backgroundColor: colors.field },
 }));

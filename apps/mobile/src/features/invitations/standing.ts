@@ -1,15 +1,17 @@
 import type { Invitation } from "@partners/contracts/invitations";
+import { isolate } from "../../ui";
 
 export const UNKNOWN_CODE = "No invitation has this code. Check it, or look for a newer message from the company.";
 
-export interface Standing {
+interface Standing {
   tone: "neutral" | "success" | "warning";
   title: string;
   message: string;
 }
 
 /** Why an invitation cannot be accepted, and what to do instead. Null if it can be. */
-export function standingOf({ status, reason, membership, companyName, inviterName }: Invitation): Standing | null {
+export function standingOf({ status, reason, membership, ...names }: Invitation): Standing | null {
+  const [companyName, inviterName] = [isolate(names.companyName), isolate(names.inviterName)];
   const warn = (title: string, message: string): Standing => ({ tone: "warning", title, message });
   const askAgain = `Ask ${inviterName} for a new one.`;
   if (reason === "used")

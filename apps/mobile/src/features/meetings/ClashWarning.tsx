@@ -1,7 +1,7 @@
 import type { Meeting } from "@partners/contracts/meetings";
 import type { ReactElement } from "react";
 import { useCompanies } from "../../session";
-import { Banner, formatDayAndTime } from "../../ui";
+import { Banner, formatDayAndTime, isolate } from "../../ui";
 import { useCommitments } from "./hooks";
 import { clashesOf } from "./wording";
 
@@ -15,8 +15,8 @@ export function ClashWarning({ slots, ownId }: Props): ReactElement | null {
   const companies = useCompanies().data;
   const [first, ...others] = clashesOf(slots, useCommitments(), ownId);
   if (!first) return null;
-  const company = companies?.find(({ id }) => id === first.companyId)?.name;
+  const company = companies?.find(({ id }) => id === first.companyId)?.name ?? "";
   const more = others.length > 0 ? ` and ${others.length} more` : "";
-  const message = `Clashes with “${first.title}” at ${company} (${formatDayAndTime(first.startAt)})${more}. Only you see this.`;
+  const message = `Clashes with “${isolate(first.title)}” at ${isolate(company)} (${formatDayAndTime(first.startAt)})${more}. Only you see this.`;
   return <Banner tone="warning" message={message} />;
 }

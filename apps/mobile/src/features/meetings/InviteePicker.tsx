@@ -18,7 +18,7 @@ export function InviteePicker({ teamId, value, onChange }: Props): ReactElement 
   const members = useMembers(company.id, teamId);
   const [isOpen, setOpen] = useState(false);
   const [typed, setTyped] = useState("");
-  const others = members.data?.filter(({ id }) => id !== company.card?.id) ?? [];
+  const others = members.data?.filter(({ id }) => id !== company.card.id) ?? [];
   const chosen = new Set(value ?? others.map(({ id }) => id));
   const toggle = (cardId: string, isIn: boolean): void =>
     onChange(isIn ? [...chosen, cardId] : [...chosen].filter((id) => id !== cardId));

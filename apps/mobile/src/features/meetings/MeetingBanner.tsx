@@ -1,81 +1,62 @@
-import type { Meeting } from "@partners/contracts/meetings";
-import { NavigationContainerRefContext } from "@react-navigation/native";
-import { type ReactElement, use, useEffect, useState } from "react";
+import { useRoute } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useCompanies, useOnline } from "../../session";
-import { radius, size, space, themedStyles } from "../../theme";
-import { Avatar, Button, IconButton, Row, Text } from "../../ui";
+import { createStore, useStore } from "zustand";
+import { perSession, type Session, useCompanies, useOnline, useSession } from "../../session";
+import { space, themedStyles } from "../../theme";
+import { Avatar, Button, IconButton, isolate, Row, Text, useLargeType } from "../../ui";
 import { useJoinMeeting } from "../call/join";
 import { useAgenda } from "./queries";
+import { awaits } from "./standing";
 
-/** It covers the header, so it goes by itself. The meeting stays in its tab and in the agenda. */
-const SHOWN_MS = 30_000;
+/** The meetings that were opened or waved away, which no screen offers again. */
+const seenOf = perSession(() => createStore<Record<string, true>>(() => ({})));
+const see = (session: Session, meetingId: string): void => seenOf(session).setState({ [meetingId]: true });
 
-/** Offers Join when a meeting is live, whichever company is open. */
+/** A strip under every header that offers Join while a meeting is live, whichever company is open. */
 export function MeetingBanner(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const container = use(NavigationContainerRefContext);
+  const session = useSession();
   const companies = useCompanies().data;
   const online = useOnline();
+  const large = useLargeType();
   const join = useJoinMeeting();
-  const [seen, setSeen] = useState<string[]>([]);
-  const companyOf = (meeting: Meeting) => companies?.find(({ id }) => id === meeting.companyId);
-  const meeting = useAgenda().data?.findLast((one) => {
-    const me = companyOf(one)?.card?.id ?? "";
-    const isKnown =
-      seen.includes(one.id) || one.hostCardId === me || one.room.seats.some(({ cardId }) => cardId === me);
-    return one.state === "live" && !isKnown && one.answers[me] !== "no";
-  });
-  const meetingId = meeting?.id;
-
+  const seen = useStore(seenOf(session));
+  const { params } = useRoute();
+  const openedId = params && "meetingId" in params ? String(params.meetingId) : undefined;
   useEffect(() => {
-    const see = (id: string): void => setSeen((ids) => (ids.includes(id) ? ids : [...ids, id]));
-    function seeOpened(): void {
-      const params = container?.isReady() ? container.getCurrentRoute()?.params : undefined;
-      if (params && "meetingId" in params) see(String(params.meetingId));
-    }
-    seeOpened();
-    const stop = container?.addListener("state", seeOpened);
-    const timer = meetingId ? setTimeout(() => see(meetingId), SHOWN_MS) : undefined;
-    return () => {
-      stop?.();
-      clearTimeout(timer);
-    };
-  }, [container, meetingId]);
+    if (openedId) see(session, openedId);
+  }, [session, openedId]);
 
-  const company = meeting && companyOf(meeting);
+  const companyOf = (companyId?: string) => companies?.find(({ id }) => id === companyId);
+  const meeting = useAgenda().data?.findLast(
+    (one) => one.id !== openedId && !seen[one.id] && awaits(one, companyOf(one.companyId)?.card.id),
+  );
+  const company = companyOf(meeting?.companyId);
   if (!meeting || !company || !online) return null;
   return (
-    <View style={[styles.frame, { top: top + space.xs }]}>
-      <Row role="alert" style={styles.banner}>
-        <Avatar name={company.name} url={company.logoUrl} size={36} />
-        <View style={styles.words}>
-          <Text bold numberOfLines={1}>
-            {meeting.title}
-          </Text>
-          <Text variant="meta" color="muted" numberOfLines={1}>{`Live now at ${company.name}`}</Text>
-        </View>
-        <Button small kind="success" label="Join" onPress={() => join(meeting)} />
-        <IconButton icon="x" label="Not now" color="muted" onPress={() => setSeen([...seen, meeting.id])} />
-      </Row>
-    </View>
+    <Row role="status" style={styles.strip}>
+      {large ? null : <Avatar name={company.name} url={company.logoUrl} size={36} />}
+      <View style={styles.words}>
+        <Text bold numberOfLines={1}>
+          {meeting.title}
+        </Text>
+        <Text variant="meta" color="successText" numberOfLines={1}>{`Live now at ${isolate(company.name)}`}</Text>
+      </View>
+      <Button small kind="success" label="Join" onPress={() => join(meeting)} />
+      <IconButton icon="x" label="Not now" color="muted" onPress={() => see(session, meeting.id)} />
+    </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { position: "absolute", left: space.sm, right: space.sm, alignItems: "center", pointerEvents: "box-none" },
-  banner: {
-    width: "100%",
-    maxWidth: size.column,
-    paddingLeft: space.md,
-    paddingVertical: space.xs,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.field,
-    boxShadow: "0 4px 12px rgba(0, 0, 0, 0.3)",
+  strip: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.successFill,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingLeft: space.xs },
 }));

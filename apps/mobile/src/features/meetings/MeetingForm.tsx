@@ -4,23 +4,22 @@ import { meetingLimits } from "@partners/contracts/meeting-rules";
 import { Meeting, MeetingInput } from "@partners/contracts/meetings";
 import { addWeeks } from "date-fns/addWeeks";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import * as z from "zod";
 import { useAppNavigation } from "../../navigation/hooks";
 import { MomentInput } from "../../platform/MomentInput";
 import { useCompany, useOnline, useSession } from "../../session";
 import {
   Button,
-  Chip,
+  ChoiceField,
+  Field,
   formatDay,
   FormError,
   FormField,
   Row,
   Screen,
   Stack,
-  Text,
   useDiscardGuard,
   useSchemaForm,
 } from "../../ui";
@@ -36,16 +35,10 @@ const Plan = MeetingInput.omit({ timeZone: true })
   .extend({ teamId: Id, inviteeCardIds: z.array(Id).nullable() });
 type Plan = z.infer<typeof Plan>;
 
-function Group({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <Stack gap="sm" role="group" aria-label={label}>
-      <Text variant="secondary" color="secondary" bold>
-        {label}
-      </Text>
-      {children}
-    </Stack>
-  );
-}
+const repeats = [
+  { id: "once", name: "Once" },
+  { id: "weekly", name: "Weekly" },
+];
 
 /** Schedules a meeting, or edits the one given. */
 export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: string }): ReactElement {
@@ -94,23 +87,27 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
       subtitle={company.name}
       layout="form"
       footer={
-        <Button label={meeting ? "Save changes" : "Schedule meeting"} busy={busy} disabled={!online} onPress={submit} />
+        <>
+          <FormError control={control} />
+          <Button
+            label={meeting ? "Save changes" : "Schedule meeting"}
+            busy={busy}
+            disabled={!online}
+            onPress={submit}
+          />
+        </>
       }
     >
-      <FormError control={control} />
       <FormField control={control} name="title" label="Title" returnKeyType="done" />
       {meeting?.state === "live" ? null : (
-        <Group label="Start">
-          <Row>
+        <Field label="Start" hint={zoneNote()} error={startError}>
+          <Row wrap>
             <MomentInput label="Date" mode="date" value={start} onChange={setStart} />
             <MomentInput label="Time" mode="time" value={start} onChange={setStart} />
           </Row>
-          <Text variant="meta" color={startError ? "errorText" : "muted"} aria-live="polite">
-            {startError ?? zoneNote()}
-          </Text>
-        </Group>
+        </Field>
       )}
-      <Group label="Duration">
+      <Field label="Duration">
         <Stepper
           labels={["Shorter", "Longer"]}
           shown={formatLength(plan.durationMin)}
@@ -120,14 +117,16 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
           max={meetingLimits.maxDurationMin}
           onChange={(minutes) => setValue("durationMin", minutes, edit)}
         />
-      </Group>
+      </Field>
       <ClashWarning slots={slots} ownId={meeting?.id} />
       {meeting ? null : (
-        <Group label="Repeat">
-          <Row role="radiogroup" aria-label="Repeat">
-            <Chip label="Once" selected={plan.occurrences === 1} onPress={() => setValue("occurrences", 1, edit)} />
-            <Chip label="Weekly" selected={plan.occurrences > 1} onPress={() => setValue("occurrences", 12, edit)} />
-          </Row>
+        <Stack gap="sm">
+          <ChoiceField
+            label="Repeat"
+            choices={repeats}
+            value={plan.occurrences > 1 ? "weekly" : "once"}
+            onChange={(id) => setValue("occurrences", id === "weekly" ? 12 : 1, edit)}
+          />
           {plan.occurrences > 1 ? (
             <Stepper
               labels={["Fewer weeks", "More weeks"]}
@@ -139,26 +138,20 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
               onChange={(count) => setValue("occurrences", count, edit)}
             />
           ) : null}
-        </Group>
+        </Stack>
       )}
       {meeting || company.teams.length < 2 ? null : (
-        <Group label="Team">
-          <Row role="radiogroup" aria-label="Team" style={styles.wrap}>
-            {company.teams.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                selected={id === plan.teamId}
-                onPress={() => {
-                  setValue("teamId", id, edit);
-                  setValue("inviteeCardIds", null, edit);
-                }}
-              />
-            ))}
-          </Row>
-        </Group>
+        <ChoiceField
+          label="Team"
+          choices={company.teams}
+          value={plan.teamId}
+          onChange={(id) => {
+            setValue("teamId", id, edit);
+            setValue("inviteeCardIds", null, edit);
+          }}
+        />
       )}
-      <Group label="Invitees">
+      <Field label="Invitees">
         <InviteePicker
           teamId={plan.teamId}
           value={plan.inviteeCardIds}
@@ -166,10 +159,8 @@ export function MeetingForm({ meeting, teamId }: { meeting?: Meeting; teamId?: s
             setValue("inviteeCardIds", isWholeTeam && !meeting ? null : cardIds, edit)
           }
         />
-      </Group>
+      </Field>
       <SpeakingAs companyId={company.id} audience={plan.inviteeCardIds ? "the invitees" : (team?.name ?? "the team")} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ wrap: { flexWrap: "wrap" } });

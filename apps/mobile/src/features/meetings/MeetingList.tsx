@@ -1,6 +1,7 @@
 import { isOver } from "@partners/contracts/meeting-rules";
 import type { Meeting } from "@partners/contracts/meetings";
 import { FlashList } from "@shopify/flash-list";
+import { groupBy } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme";
@@ -16,16 +17,18 @@ interface Props {
   onEndReached?: () => void;
 }
 
+const LIVE = "Live now";
+
 function sectionOf(meeting: Meeting): string {
-  if (meeting.state === "live") return "Live now";
-  return isOver(meeting) ? "Past" : formatDay(meeting.startAt);
+  if (meeting.state === "live") return LIVE;
+  return isOver(meeting) ? "Past and cancelled" : formatDay(meeting.startAt);
 }
 
 function withHeadings(meetings: Meeting[]): Array<Meeting | string> {
-  const sections = new Map<string, Meeting[]>([["Live now", []]]);
-  for (const meeting of meetings)
-    sections.set(sectionOf(meeting), [...(sections.get(sectionOf(meeting)) ?? []), meeting]);
-  return [...sections].flatMap(([heading, members]) => (members.length > 0 ? [heading, ...members] : []));
+  const sections = { [LIVE]: [], ...groupBy(meetings, sectionOf) };
+  return Object.entries<Meeting[]>(sections).flatMap(([heading, members]) =>
+    members.length > 0 ? [heading, ...members] : [],
+  );
 }
 
 export function MeetingList({ meetings, showCompany, onEndReached }: Props): ReactElement {

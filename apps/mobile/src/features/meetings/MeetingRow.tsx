@@ -3,12 +3,13 @@ import type { Meeting } from "@partners/contracts/meetings";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useAppNavigation } from "../../navigation/hooks";
-import { useOnline } from "../../session";
+import { useCompanies, useOnline } from "../../session";
 import { radius, space, themedStyles } from "../../theme";
-import { Avatar, Button, Capsule, formatDayAndTime, Icon, Row, Text, Touchable } from "../../ui";
+import { Avatar, Button, Capsule, formatDayAndTime, Icon, isolate, Row, Text, Touchable, useLargeType } from "../../ui";
 import { useJoinMeeting } from "../call/join";
 import { useCard } from "../cards/use-card";
-import { useCompanyOf, useJoinWindow } from "./hooks";
+import { useJoinWindow } from "./hooks";
+import { declined } from "./standing";
 import { formatSpan } from "./wording";
 
 interface Props {
@@ -23,7 +24,7 @@ function Inside({ meeting, firstCardId }: { meeting: Meeting; firstCardId: strin
   const others = meeting.room.seats.length - 1;
   return (
     <Text variant="secondary" color="successText" numberOfLines={1}>
-      {others > 0 ? `${displayName} and ${others} more are inside` : `${displayName} is inside`}
+      {others > 0 ? `${isolate(displayName)} and ${others} more are inside` : `${isolate(displayName)} is inside`}
     </Text>
   );
 }
@@ -33,21 +34,19 @@ export function MeetingRow({ meeting, showCompany, clashes }: Props): ReactEleme
   const navigation = useAppNavigation();
   const join = useJoinMeeting();
   const online = useOnline();
-  const company = useCompanyOf(meeting);
+  const company = useCompanies().data?.find(({ id }) => id === meeting.companyId);
   const isOpen = useJoinWindow(meeting) === "open";
   const { id: meetingId, companyId, title, state } = meeting;
   const team = company && company.teams.length > 1 && company.teams.find(({ id }) => id === meeting.teamId)?.name;
   const when = isOver(meeting) ? formatDayAndTime(meeting.startAt) : formatSpan(meeting);
+  const where = showCompany ? company?.name : team;
+  const large = useLargeType();
   const isLive = state === "live";
   const firstCardId = meeting.room.seats[0]?.cardId;
 
   return (
-    <Row style={styles.row}>
-      <Touchable
-        role="button"
-        onPress={() => navigation.navigate("Meeting", { companyId, meetingId })}
-        style={styles.main}
-      >
+    <View style={large ? null : styles.row}>
+      <Touchable onPress={() => navigation.navigate("Meeting", { companyId, meetingId })} style={styles.main}>
         {showCompany && company ? (
           <Avatar name={company.name} url={company.logoUrl} size={40} />
         ) : (
@@ -56,18 +55,25 @@ export function MeetingRow({ meeting, showCompany, clashes }: Props): ReactEleme
           </View>
         )}
         <View style={styles.words}>
-          <Text variant="row" bold={isLive} numberOfLines={2}>
+          <Text variant="row" bold={isLive} numberOfLines={large ? 4 : 2}>
             {title}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={2}>
-            {[when, showCompany ? company?.name : team].filter(Boolean).join(" · ")}
-          </Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="secondary" color="secondary" style={styles.when}>
+              {when}
+            </Text>
+            {state === "cancelled" ? <Capsule label="Cancelled" /> : null}
+            {state === "ended" && meeting.hasBoard ? <Capsule label="Board" icon="presentation" /> : null}
+            {declined(meeting, company?.card.id) && !isOver(meeting) ? <Capsule label="Declined" /> : null}
+            {clashes && !isOpen ? <Capsule label="Clash" tone="warning" icon="triangle-alert" /> : null}
+          </Row>
+          {where ? (
+            <Text variant="secondary" color="muted" numberOfLines={1}>
+              {where}
+            </Text>
+          ) : null}
           {firstCardId ? <Inside meeting={meeting} firstCardId={firstCardId} /> : null}
         </View>
-        {state === "cancelled" ? <Capsule label="Cancelled" /> : null}
-        {state === "ended" && meeting.hasBoard ? <Capsule label="Board" icon="presentation" /> : null}
-        {meeting.answers[company?.card?.id ?? ""] === "no" && !isOver(meeting) ? <Capsule label="Declined" /> : null}
-        {clashes && !isOpen ? <Capsule label="Clash" tone="warning" icon="triangle-alert" /> : null}
       </Touchable>
       {isOpen ? (
         <Button
@@ -77,19 +83,20 @@ export function MeetingRow({ meeting, showCompany, clashes }: Props): ReactEleme
           accessibilityLabel={`Join ${title}`}
           disabled={!online}
           onPress={() => join(meeting)}
-          style={styles.join}
+          style={large ? styles.joinBelow : styles.join}
         />
       ) : null}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { gap: 0 },
+  row: { flexDirection: "row", alignItems: "center" },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: 10,
@@ -104,5 +111,8 @@ const useStyles = themedStyles((colors) => ({
   },
   live: { backgroundColor: colors.successFill },
   words: { flex: 1, gap: 1 },
+  facts: { rowGap: 2 },
+  when: { flexShrink: 1 },
+  joinBelow: { marginHorizontal: space.lg, marginBottom: space.sm },
   join: { marginRight: space.lg },
 }));

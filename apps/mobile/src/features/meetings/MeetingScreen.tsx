@@ -14,7 +14,7 @@ import {
   Chip,
   Column,
   formatDay,
-  formatDayAndTime,
+  formatTime,
   ListRow,
   QueryView,
   Row,
@@ -30,11 +30,11 @@ import { ClashWarning } from "./ClashWarning";
 import { useJoinWindow } from "./hooks";
 import { useMeeting } from "./queries";
 import type { MeetingParams } from "./routes";
+import { isInside } from "./standing";
 import { formatSpan, zoneNote } from "./wording";
 
 function Standing({ meeting, cardId }: { meeting: Meeting; cardId: string }): ReactElement | null {
-  if (meeting.room.seats.some((seat) => seat.cardId === cardId))
-    return <Capsule label="Inside" tone="success" icon="video" />;
+  if (isInside(meeting, cardId)) return <Capsule label="Inside" tone="success" icon="video" />;
   const answer = meeting.answers[cardId];
   if (!answer) return null;
   return answer === "yes" ? <Capsule label="Going" tone="success" /> : <Capsule label="Declined" />;
@@ -60,7 +60,9 @@ function Entrance({ meeting }: { meeting: Meeting }): ReactElement {
   if (window === "cancelled") return <Banner tone="warning" message="This meeting was cancelled." />;
   if (window === "ended") return <Banner tone="neutral" message="This meeting has ended." />;
   if (window === "early")
-    return <Banner icon="clock" message={`The room opens: ${formatDayAndTime(opensAt(meeting))}`} />;
+    return (
+      <Banner icon="clock" message={`The room opens at ${formatTime(opensAt(meeting))}, shortly before the start.`} />
+    );
   return <Button kind="success" icon="video" label="Join meeting" disabled={!online} onPress={() => join(meeting)} />;
 }
 
@@ -69,7 +71,7 @@ function Summary({ meeting }: { meeting: Meeting }): ReactElement {
   const company = useCompany();
   const { answer, cancel, copyLink, addToCalendar } = useMeetingActions(meeting);
   const params = { companyId: meeting.companyId, meetingId: meeting.id };
-  const me = company.card?.id ?? "";
+  const me = company.card.id;
   const isHost = meeting.hostCardId === me;
   const isScheduled = meeting.state === "scheduled";
 
@@ -77,7 +79,7 @@ function Summary({ meeting }: { meeting: Meeting }): ReactElement {
     <>
       <Stack style={styles.summary}>
         <Stack gap="xs">
-          <Text role="heading" variant="title">
+          <Text role="heading" aria-level={2} variant="title">
             {meeting.title}
           </Text>
           <Text variant="row">{`${formatDay(meeting.startAt)}, ${formatSpan(meeting)}`}</Text>
@@ -85,7 +87,7 @@ function Summary({ meeting }: { meeting: Meeting }): ReactElement {
             {zoneNote()}
           </Text>
         </Stack>
-        <Row style={styles.wrap}>
+        <Row wrap>
           {meeting.state === "live" ? <Capsule label="Live" tone="success" icon="video" /> : null}
           <Capsule label={company.teams.find(({ id }) => id === meeting.teamId)?.name ?? company.name} icon="users" />
           {meeting.seriesId ? <Capsule label="Weekly" icon="rotate-cw" /> : null}
@@ -93,8 +95,8 @@ function Summary({ meeting }: { meeting: Meeting }): ReactElement {
         <Entrance meeting={meeting} />
         {isScheduled ? <ClashWarning slots={[meeting]} ownId={meeting.id} /> : null}
         {isScheduled && !isHost ? (
-          <Row role="radiogroup" aria-label="Will you come?">
-            <Text variant="row" style={styles.fill}>
+          <Row wrap role="radiogroup" aria-label="Will you come?">
+            <Text variant="row" style={styles.question}>
               Will you come?
             </Text>
             <Chip label="Yes" selected={meeting.answers[me] === "yes"} onPress={() => answer("yes")} />
@@ -154,7 +156,7 @@ export function MeetingScreen({ companyId, meetingId }: MeetingParams["Meeting"]
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  wrap: { flexWrap: "wrap" },
+  question: { flexGrow: 1 },
   summary: { padding: space.lg },
   list: { paddingBottom: 48 },
 });

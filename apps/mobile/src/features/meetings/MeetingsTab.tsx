@@ -22,7 +22,7 @@ export function MeetingsTab({ companyId }: { companyId: string }): ReactElement 
 
   return (
     <View style={styles.fill}>
-      <Row style={styles.actions}>
+      <Row wrap style={styles.actions}>
         <Button
           label="Start now"
           icon="video"
@@ -30,7 +30,7 @@ export function MeetingsTab({ companyId }: { companyId: string }): ReactElement 
           busy={busy}
           disabled={!canMeet}
           onPress={() => start(teamId)}
-          style={styles.fill}
+          style={styles.action}
         />
         <Button
           label="Schedule"
@@ -38,7 +38,7 @@ export function MeetingsTab({ companyId }: { companyId: string }): ReactElement 
           kind="secondary"
           disabled={!canMeet}
           onPress={() => navigation.navigate("ScheduleMeeting", { companyId, ...(teamId && { teamId }) })}
-          style={styles.fill}
+          style={styles.action}
         />
       </Row>
       <QueryView query={agenda}>
@@ -59,5 +59,6 @@ export function MeetingsTab({ companyId }: { companyId: string }): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  action: { flexGrow: 1 },
   actions: { maxWidth: size.column, padding: space.lg, paddingBottom: space.xs },
 });

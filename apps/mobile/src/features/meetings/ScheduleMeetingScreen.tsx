@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { QueryView, Screen } from "../../ui";
+import { WaitingScreen } from "../../ui";
 import { MeetingForm } from "./MeetingForm";
 import { useMeeting } from "./queries";
 import type { MeetingParams } from "./routes";
@@ -10,10 +10,5 @@ export function ScheduleMeetingScreen({ teamId }: MeetingParams["ScheduleMeeting
 
 export function EditMeetingScreen({ companyId, meetingId }: MeetingParams["EditMeeting"]): ReactElement {
   const query = useMeeting(companyId, meetingId);
-  if (query.data) return <MeetingForm meeting={query.data} />;
-  return (
-    <Screen title="Edit meeting">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return query.data ? <MeetingForm meeting={query.data} /> : <WaitingScreen title="Edit meeting" query={query} />;
 }

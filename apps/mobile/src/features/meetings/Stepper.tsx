@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { radius, themedStyles } from "../../theme";
+import { radius, space, themedStyles } from "../../theme";
 import { IconButton, Row, Text } from "../../ui";
 
 interface Props {
@@ -37,5 +37,5 @@ export function Stepper({ labels: [less, more], shown, value, step, min, max, on
 
 const useStyles = themedStyles((colors) => ({
   box: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field, backgroundColor: colors.field },
-  shown: { flex: 1 },
+  shown: { flex: 1, paddingVertical: space.sm },
 }));

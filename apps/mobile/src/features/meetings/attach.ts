@@ -5,17 +5,18 @@ import { cachedCompany, refreshCompanies, type Session } from "../../session";
 import { formatTime } from "../../ui/format";
 import { notifierOf } from "../notifications/notifier";
 import { agendaQuery, cachedAgenda, cachedMeeting, meetingKey, reviseAgenda, storeMeeting } from "./queries";
+import { awaits, declined } from "./standing";
 
 const aboutMeeting = ({ companyId, id, title }: Meeting) =>
   ({ companyId, title, target: { name: "Meeting", params: { companyId, meetingId: id } } }) as const;
 
-const ownCardId = (session: Session, meeting: Meeting): string =>
-  cachedCompany(session, meeting.companyId)?.card?.id ?? "";
+const ownCardId = (session: Session, meeting: Meeting): string | undefined =>
+  cachedCompany(session, meeting.companyId)?.card.id;
 
 function remind(session: Session, agenda: Meeting[]): void {
   notifierOf(session).setReminders(
     agenda
-      .filter((meeting) => meeting.state === "scheduled" && meeting.answers[ownCardId(session, meeting)] !== "no")
+      .filter((meeting) => meeting.state === "scheduled" && !declined(meeting, ownCardId(session, meeting)))
       .map((meeting) => ({
         ...aboutMeeting(meeting),
         body: `The room is open. It starts at ${formatTime(meeting.startAt)}.`,
@@ -29,13 +30,9 @@ function hear(session: Session, meeting: Meeting): void {
   storeMeeting(session, meeting);
   if (wasLive === (meeting.state === "live")) return;
   refreshCompanies(session);
-  const me = ownCardId(session, meeting);
-  const isAwaited =
-    meeting.hostCardId !== me &&
-    meeting.answers[me] !== "no" &&
-    !meeting.room.seats.some(({ cardId }) => cardId === me);
   if (wasLive) notifierOf(session).dismiss(aboutMeeting(meeting).target);
-  else if (isAwaited) notifierOf(session).notify({ ...aboutMeeting(meeting), body: "The meeting has started." });
+  else if (awaits(meeting, ownCardId(session, meeting)))
+    notifierOf(session).notify({ ...aboutMeeting(meeting), body: "The meeting has started." });
 }
 
 export function attachMeetings(session: Session): void {

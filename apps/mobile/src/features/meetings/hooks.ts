@@ -3,6 +3,7 @@ import type { Meeting } from "@partners/contracts/meetings";
 import { useEffect, useState } from "react";
 import { useCompanies, useSession } from "../../session";
 import { useAgenda } from "./queries";
+import { declined } from "./standing";
 
 /** Follows the server's clock. */
 export function useJoinWindow(meeting: Meeting): JoinWindow {
@@ -21,8 +22,6 @@ export function useJoinWindow(meeting: Meeting): JoinWindow {
 
 /** The meetings that take up the person's time: all but those that they declined. */
 export function useCommitments(): Meeting[] {
-  const cardIds = new Map(useCompanies().data?.map(({ id, card }) => [id, card?.id]));
-  return useAgenda().data?.filter(({ companyId, answers }) => answers[cardIds.get(companyId) ?? ""] !== "no") ?? [];
+  const cardIds = new Map(useCompanies().data?.map(({ id, card }) => [id, card.id]));
+  return useAgenda().data?.filter((meeting) => !declined(meeting, cardIds.get(meeting.companyId))) ?? [];
 }
-
-export const useCompanyOf = (meeting: Meeting) => useCompanies().data?.find(({ id }) => id === meeting.companyId);

@@ -96,7 +96,7 @@ function MemberCard({ member }: { member: Member }): ReactElement {
       {teams
         .filter(({ id }) => member.teamIds.includes(id))
         .map(({ id, name }) => (
-          <ListRow key={id} icon="users" title={name} />
+          <ListRow key={id} icon="users" lines={2} title={name} />
         ))}
     </>
   );
@@ -121,7 +121,7 @@ function Contact({ icon, verb, text, url }: ContactProps): ReactElement {
           aria-label={`${verb} ${text}`}
           icon={icon}
           title={text}
-          lines={2}
+          lines={6}
           onPress={() => Linking.openURL(url).catch(copy)}
         />
       </View>

@@ -7,7 +7,19 @@ import { useAppNavigation } from "../../navigation";
 import { dismissOnScroll } from "../../platform/keyboard";
 import { useCompany, useTeamFilter } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Capsule, EmptyState, ListRow, matches, QueryView, SearchField, SectionHeader, Text } from "../../ui";
+import {
+  Avatar,
+  Capsule,
+  EmptyState,
+  isolate,
+  joinFacts,
+  ListRow,
+  matches,
+  QueryView,
+  SearchField,
+  SectionHeader,
+  Text,
+} from "../../ui";
 import { StaffBadge } from "../cards/StaffBadge";
 import { useMembers } from "./queries";
 import { groupByTeam } from "./sections";
@@ -48,7 +60,7 @@ function MemberList({ members, search, onClear }: ListProps): ReactElement {
         action={{ label: "Clear search", onPress: onClear }}
       />
     ) : (
-      <EmptyState icon="users" message={`You will see people here once ${name} adds you to a team.`} />
+      <EmptyState icon="users" message={`You will see people here once ${isolate(name)} adds you to a team.`} />
     );
   }
   return (
@@ -64,7 +76,7 @@ function MemberList({ members, search, onClear }: ListProps): ReactElement {
       contentContainerStyle={{ paddingBottom: bottom }}
       renderItem={({ item }) =>
         item.kind === "team" ? (
-          <SectionHeader title={`${item.name} · ${item.count.toLocaleString()}`} />
+          <SectionHeader title={joinFacts(isolate(item.name), item.count.toLocaleString())} />
         ) : (
           <MemberRow member={item.member} own={item.member.id === card.id} />
         )

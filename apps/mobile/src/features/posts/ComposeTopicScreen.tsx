@@ -10,17 +10,15 @@ import { useAppNavigation } from "../../navigation";
 import { useCompany, useOnline, useSession, useTeamFilter } from "../../session";
 import {
   Button,
-  Chip,
+  ChoiceField,
   FormError,
   FormField,
   IconButton,
-  QueryView,
-  Row,
   Screen,
   Stack,
-  Text,
   useDiscardGuard,
   useSchemaForm,
+  WaitingScreen,
 } from "../../ui";
 import { FileRow } from "../attachments/FileRow";
 import { PendingFiles, useFilesReady } from "../attachments/PendingFiles";
@@ -38,19 +36,14 @@ export function ComposeTopicScreen({ companyId, topicId }: { companyId: string; 
 
 function EditTopic({ companyId, topicId }: { companyId: string; topicId: string }): ReactElement {
   const query = useQuery(topicQuery(useSession(), companyId, topicId));
-  if (query.data) return <TopicForm topic={query.data} />;
-  return (
-    <Screen title="Edit topic">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return query.data ? <TopicForm topic={query.data} /> : <WaitingScreen title="Edit topic" query={query} />;
 }
 
 function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   const session = useSession();
   const navigation = useAppNavigation();
   const online = useOnline();
-  const { id: companyId, teams } = useCompany();
+  const { id: companyId, name, teams } = useCompany();
   const [filter] = useTeamFilter();
   const [clientId] = useState(randomUUID);
   const [kept, setKept] = useState(topic?.attachments ?? []);
@@ -80,7 +73,6 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: "teamId" });
   const teamId = field.value;
-  const teamError = fieldState.error?.message;
 
   useDiscardGuard(!saved && (form.dirty || fileIds.length > 0));
   useEffect(() => () => uploads.discard(picked), [uploads, picked]);
@@ -90,6 +82,7 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
 
   const footer = (
     <>
+      <FormError control={control} />
       <SpeakingAs companyId={companyId} audience={teams.find(({ id }) => id === teamId)?.name ?? ""} />
       <Button
         label={topic ? "Save" : "Post"}
@@ -100,24 +93,15 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
     </>
   );
   return (
-    <Screen title={topic ? "Edit topic" : "New topic"} layout="form" footer={footer}>
-      <FormError control={control} />
+    <Screen title={topic ? "Edit topic" : "New topic"} subtitle={name} layout="form" footer={footer}>
       {!topic && teams.length > 1 ? (
-        <Stack gap="xs">
-          <Text variant="secondary" color="secondary" bold>
-            Team
-          </Text>
-          <Row role="radiogroup" aria-label="Team" style={styles.wrap}>
-            {teams.map(({ id, name }) => (
-              <Chip key={id} label={name} selected={id === teamId} onPress={() => field.onChange(id)} />
-            ))}
-          </Row>
-          {teamError ? (
-            <Text role="alert" variant="secondary" color="errorText">
-              {teamError}
-            </Text>
-          ) : null}
-        </Stack>
+        <ChoiceField
+          label="Team"
+          choices={teams}
+          value={teamId}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
       ) : null}
       <FormField control={control} name="title" label="Title" />
       <FormField control={control} name="body" label="Text" multiline />
@@ -147,4 +131,4 @@ function TopicForm({ topic }: { topic?: Topic }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ wrap: { flexWrap: "wrap" }, attach: { alignSelf: "flex-start" } });
+const styles = StyleSheet.create({ attach: { alignSelf: "flex-start" } });

@@ -2,7 +2,7 @@ import type { Reply, Topic } from "@partners/contracts/posts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
-import { Avatar, formatDayAndTime, IconButton, Row, Text } from "../../ui";
+import { Avatar, formatDayAndTime, IconButton, joinFacts, Row, Text } from "../../ui";
 import { LinkedText } from "../../ui/LinkedText";
 import { AttachmentList } from "../attachments/AttachmentList";
 import { useCard } from "../cards/use-card";
@@ -17,7 +17,6 @@ interface Props {
 export function PostRow({ post, nested, onActions }: Props): ReactElement {
   const author = useCard(post.companyId, post.authorCardId);
   const kind = "topicId" in post ? "reply" : "topic";
-  const facts = [author.title, formatDayAndTime(post.createdAt), post.editedAt && !post.deleted && "edited"];
   return (
     <Row gap="md" style={[styles.row, nested && styles.nested]}>
       <Avatar name={author.displayName} url={author.photoUrl} size={nested ? 28 : 36} />
@@ -26,9 +25,16 @@ export function PostRow({ post, nested, onActions }: Props): ReactElement {
           <Text bold numberOfLines={1}>
             {author.displayName || " "}
           </Text>
-          <Text variant="meta" color="muted" numberOfLines={3}>
-            {facts.filter(Boolean).join(" · ")}
-          </Text>
+          <Row wrap style={styles.facts}>
+            {author.title ? (
+              <Text variant="meta" color="muted" numberOfLines={1}>
+                {author.title}
+              </Text>
+            ) : null}
+            <Text variant="meta" color="muted" style={styles.time}>
+              {joinFacts(formatDayAndTime(post.createdAt), post.editedAt && !post.deleted && "edited")}
+            </Text>
+          </Row>
         </View>
         {post.deleted ? (
           <Text color="muted" style={styles.deleted}>
@@ -57,6 +63,8 @@ const styles = StyleSheet.create({
   nested: { paddingLeft: space.lg + 36 + space.md },
   content: { flex: 1 },
   heading: { paddingRight: space.xxl + space.sm, paddingBottom: space.xs },
+  facts: { rowGap: 0 },
+  time: { flexShrink: 1 },
   deleted: { fontStyle: "italic" },
   actions: { position: "absolute", top: 0, right: space.xs },
 });

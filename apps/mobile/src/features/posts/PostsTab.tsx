@@ -14,6 +14,7 @@ import {
   FloatingButton,
   formatRecent,
   Icon,
+  joinFacts,
   ListRow,
   plural,
   QueryView,
@@ -69,9 +70,9 @@ function TopicRow({ topic, team }: { topic: Topic; team?: string }): ReactElemen
       subtitle={
         <>
           <Text variant="secondary" color="muted" numberOfLines={1}>
-            {[author.displayName, author.title].filter(Boolean).join(" · ")}
+            {joinFacts(author.displayName, author.title)}
           </Text>
-          <Row style={styles.facts}>
+          <Row wrap style={styles.facts}>
             {team ? <Capsule label={team} /> : null}
             <Text variant="meta" color="muted">
               {plural(topic.replyCount, "reply", "replies")} · {formatRecent(topic.lastActivityAt)}
@@ -80,6 +81,7 @@ function TopicRow({ topic, team }: { topic: Topic; team?: string }): ReactElemen
           </Row>
         </>
       }
+      compact
       trailing={topic.unread ? <View role="img" aria-label="Unread" style={styles.dot} /> : null}
       onPress={() => navigation.navigate("Topic", { companyId: topic.companyId, topicId: topic.id })}
     />
@@ -89,6 +91,6 @@ function TopicRow({ topic, team }: { topic: Topic; team?: string }): ReactElemen
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   list: { paddingTop: space.xs, paddingBottom: FLOATING_CLEARANCE },
-  facts: { marginTop: 2, flexWrap: "wrap" },
+  facts: { marginTop: 2, rowGap: 2 },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accentText },
 }));

@@ -4,7 +4,7 @@ import { Reply, type Topic } from "@partners/contracts/posts";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useRef } from "react";
 import { useSession } from "../../session";
-import { Banner } from "../../ui";
+import { Banner, isolate } from "../../ui";
 import { uploadsOf } from "../attachments/uploads";
 import { Composer } from "../composer/Composer";
 import type { Draft } from "../composer/drafts";
@@ -49,7 +49,7 @@ export function ReplyComposer({ topic, teamName, answering, onStopAnswering, onS
       {answering ? (
         <Banner
           icon="reply"
-          message={`Answering ${answering.authorName}`}
+          message={`Answering ${isolate(answering.authorName)}`}
           action={{ label: "Cancel", onPress: onStopAnswering }}
         />
       ) : null}

@@ -10,7 +10,7 @@ import { View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession } from "../../session";
 import { space, themedStyles } from "../../theme";
-import { plural, QueryView, Screen, SectionHeader, Text, useDialogs } from "../../ui";
+import { plural, QueryView, Screen, SectionHeader, Text, useDialogs, WaitingScreen } from "../../ui";
 import { patchTopic, storeReply } from "./cache";
 import { EditReplySheet } from "./EditReplySheet";
 import { PostRow } from "./PostRow";
@@ -23,13 +23,7 @@ export function TopicScreen({ companyId, topicId }: { companyId: string; topicId
   const { name, teams } = useCompany();
   const team = teams.find(({ id }) => id === query.data?.teamId);
   if (query.data && team) return <Discussion topic={query.data} teamName={team.name} />;
-  return (
-    <Screen title="Topic" subtitle={name}>
-      <QueryView query={query} missing="This topic is no longer available.">
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <WaitingScreen title="Topic" subtitle={name} query={query} missing="This topic is no longer available." />;
 }
 
 /** Each reply, followed by the answers to it. */

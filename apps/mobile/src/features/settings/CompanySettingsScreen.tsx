@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { forgetCompany, patchCompany, useCompany, useSession } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Banner, ListRow, Screen, SectionHeader, SwitchRow, useDialogs } from "../../ui";
+import { Avatar, Banner, isolate, ListRow, Screen, SectionHeader, SwitchRow, useDialogs } from "../../ui";
 import { PermissionHint } from "../notifications/PermissionHint";
 import { unsentWarning } from "./unsent";
 
@@ -31,12 +31,13 @@ export function CompanySettingsScreen(): ReactElement {
     onSuccess: async () => {
       navigation.popTo("Home", { screen: "Companies" });
       await forgetCompany(session, id);
-      toast(`You left ${name}.`);
+      toast(`You left ${isolate(name)}.`);
     },
   });
   async function askToLeave(): Promise<void> {
     const message = `${await unsentWarning(session, id)}Your card there is deleted, and its chats, posts and files leave your devices. What you wrote stays with the company, under "Former member". To come back you need a new invitation.`;
-    if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: "Leave", danger: true })) leave.mutate();
+    if (await confirm({ title: `Leave ${isolate(name)}?`, message, confirmLabel: "Leave", danger: true }))
+      leave.mutate();
   }
 
   const error = leave.error ?? change.error;
@@ -51,7 +52,12 @@ export function CompanySettingsScreen(): ReactElement {
         leading={<Avatar name={card.displayName} url={card.photoUrl} />}
         onPress={() => navigation.navigate("EditCard", { companyId: id })}
       />
-      <ListRow icon="users" title="Teams" lines={4} subtitle={teams.map((team) => team.name).join(", ") || "None"} />
+      <ListRow
+        icon="users"
+        title="Teams"
+        lines={4}
+        subtitle={teams.map((team) => isolate(team.name)).join(", ") || "None"}
+      />
       <SectionHeader title="Notifications" />
       <PermissionHint />
       <SwitchRow
@@ -64,7 +70,9 @@ export function CompanySettingsScreen(): ReactElement {
       <SwitchRow
         icon="mail"
         title="Meeting invitations by e-mail"
-        subtitle={card.email ? `To ${card.email}, once it is verified` : "Needs an e-mail address on your card"}
+        subtitle={
+          card.email ? "To the address on your card, once it is verified" : "Needs an e-mail address on your card"
+        }
         value={meetingMail}
         onChange={(on) => change.mutate({ meetingMail: on })}
       />

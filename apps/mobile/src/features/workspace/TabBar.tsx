@@ -1,10 +1,9 @@
 import type { MaterialTopTabBarProps } from "@react-navigation/material-top-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { View } from "react-native";
 import { useCompany } from "../../session";
-import { ConnectionBanner } from "../../session/ConnectionBanner";
 import { size, space, themedStyles } from "../../theme";
-import { Badge, Icon, Text, Touchable, useWide } from "../../ui";
+import { Badge, HeaderStripContext, Icon, Text, Touchable, useWide } from "../../ui";
 import { TeamFilter } from "./TeamFilter";
 
 export function TabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
@@ -41,7 +40,7 @@ export function TabBar({ state, descriptors, navigation }: MaterialTopTabBarProp
           </Touchable>
         ))}
       </View>
-      <ConnectionBanner />
+      {use(HeaderStripContext)}
       <TeamFilter />
     </>
   );
