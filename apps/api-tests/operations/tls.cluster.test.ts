@@ -4,13 +4,14 @@ import { findProgram } from "@partners/api/system/programs";
 import { say, teamChat } from "@partners/testkit/chats";
 import { eventually } from "@partners/testkit/mail";
 import { freePort, launch, scratchFolder } from "@partners/testkit/process";
+import { makeCertificate } from "./certificate";
 
 const deploy = join(import.meta.dir, "../../../deploy");
 
 test("certificate settings turn on HTTPS", async () => {
   using folder = scratchFolder();
-  const [cert, key, DATA_DIR] = ["cert.pem", "key.pem", "data"].map((name) => join(folder.path, name));
-  await Bun.$`openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout ${key} -out ${cert}`.quiet();
+  const { cert, key } = await makeCertificate(folder.path);
+  const DATA_DIR = join(folder.path, "data");
   await using server = await launch(["demo"], { DATA_DIR, TLS_CERT_FILE: cert, TLS_KEY_FILE: key });
   expect(server.url).toStartWith("https://127.0.0.1:");
   const health = await fetch(`${server.url}/health`, { tls: { ca: await Bun.file(cert).text() } });

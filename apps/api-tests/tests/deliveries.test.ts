@@ -107,6 +107,23 @@ test("a webhook is signed, and retried under the same id", async () => {
   await host.delete(`/host/webhooks/${id}`);
 });
 
+test("an endpoint that does not answer holds one worker, and no other company's mail", async () => {
+  const [answer, waiting] = [Promise.withResolvers(), []];
+  await using silent = Bun.serve({
+    hostname: "127.0.0.1",
+    port: 0,
+    fetch: (request) => waiting.push(request) && answer.promise.then(() => new Response()),
+  });
+  const other = await createCompany(server, "Silent");
+  for (let count = 0; count < 5; count++) await other.post("/host/webhooks", { url: silent.url.href });
+  await other.member("Sam", [await other.team("Press")]);
+  await eventually("the first delivery", async () => waiting.length > 0);
+  await mailStatusOf(await host.invite([team], { email: "prompt@people.example" }));
+  expect(waiting).toHaveLength(1);
+  answer.resolve();
+  await eventually("the rest", async () => waiting.length === 10);
+});
+
 test("by default a loopback endpoint is refused when it is added, and again before each delivery", async () => {
   await host.post("/host/webhooks", { url: endpoint.url.href });
   server.environment.WEBHOOK_PRIVATE_ADDRESSES = "";

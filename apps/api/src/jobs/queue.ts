@@ -15,14 +15,20 @@ export interface Job<Payload = unknown> {
   run(parts: Parts, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
 }
 
-/** The jobs exist if and only if the transaction commits. */
-export async function enqueue<Payload>(work: Work, job: Job<Payload>, payloads: readonly Payload[]): Promise<void> {
+/** The jobs exist if and only if the transaction commits. Those of one `lane` run one at a time. */
+export async function enqueue<Payload>(
+  work: Work,
+  job: Job<Payload>,
+  payloads: readonly Payload[],
+  lane?: string,
+): Promise<void> {
   if (payloads.length === 0) return;
   const specs = payloads.map((payload) => ({
     identifier: job.name,
     payload,
     max_attempts: job.maxAttempts,
     priority: job.priority,
+    queue_name: lane,
   }));
   await work.db.execute(sql`
     select count(*) from graphile_worker.add_jobs(

@@ -31,7 +31,9 @@ async function openTransporter(smtpUrl: string | undefined): Promise<Transporter
   const { createTransport } = await import("nodemailer");
   if (!smtpUrl) return createTransport({ streamTransport: true, buffer: true, newline: "windows" });
   const url = new URL(smtpUrl);
-  const defaults = { pool: "true", connectionTimeout: "15000", socketTimeout: "60000" };
+  // A password is never sent in the clear, even if the server, or somebody in between, offers no STARTTLS.
+  const requireTLS = String(url.username !== "");
+  const defaults = { requireTLS, pool: "true", connectionTimeout: "15000", socketTimeout: "60000" };
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, value);
   }

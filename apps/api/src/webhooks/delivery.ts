@@ -75,5 +75,6 @@ export async function queueWebhooks(
       body: JSON.stringify({ type, timestamp: at, data: { id: subjectId, companyId, ...details } }),
     })),
   );
-  await enqueue(work, webhookJob, notices);
+  // An endpoint that never answers must not take every worker, and with them other companies' mail.
+  await enqueue(work, webhookJob, notices, `webhooks ${companyId}`);
 }
