@@ -133,3 +133,16 @@ test("a meeting moves to another server when its own is killed", async () => {
   again.send({ type: "media.open", meetingId: id, roomToken: bob.roomToken });
   expect(await again.next("media.signal", ({ signal }) => signal.kind === "welcome")).toMatchObject({ meetingId: id });
 });
+
+test("a removal on one server ends the team's events and membership on the other", async () => {
+  const { host, team, ann, bob, channel } = await teamChat(a);
+  const [typist, removed] = [await ann.connect(b.url), await bob.connect(b.url)];
+  const memberIds = async () => (await onB(ann).list(`/companies/${host.id}/teams`))[0].memberIds;
+  expect(await memberIds()).toHaveLength(2);
+  await host.delete(`/host/teams/${team.id}/members/${bob.card.id}`);
+  await onB(ann).post(`/teams/${team.id}/topics`, { title: "After" });
+  typist.send({ type: "read", channelId: channel.id, seq: (await say(typist, channel, "After")).seq });
+  await typist.next("read");
+  await removed.settle();
+  expect([removed.ofType("topic.new"), removed.ofType("read"), await memberIds()]).toEqual([[], [], [ann.card.id]]);
+});

@@ -97,3 +97,30 @@ test("muting is private, and leaving reaches the person's other devices", async 
   expect(await mei.list("/companies")).toEqual([]);
   expect((await mei.call("PUT", card, { displayName: "Back" })).status).toBe(404);
 });
+
+test("names are sorted and found whatever their case, accents or script", async () => {
+  const team = await company.team("Abroad");
+  const [zoe] = await Promise.all(["Zoe", "Émile", "Иван", "陳怡君"].map((name) => company.member(name, [team])));
+  expect(await names(zoe, "limit=1")).toEqual(["Émile", "Zoe", "Иван", "陳怡君"]);
+  const found = await Promise.all(["emil", "ÉMILE", "иВАН", "怡", "eli"].map((q) => names(zoe, `q=${q}`)));
+  expect(found).toEqual([["Émile"], ["Émile"], ["Иван"], ["陳怡君"], []]);
+});
+
+test("a team and its channel name the same members, sorted, after every change", async () => {
+  const team = await company.team("Changing");
+  const [stays, moves, leaves] = await Promise.all(["A", "B", "C"].map((name) => company.member(name, [team])));
+  async function expectMembers(...people) {
+    const lists = await Promise.all(
+      ["teams", "channels"].map((list) => stays.list(`/companies/${company.id}/${list}`)),
+    );
+    const ids = people.map((person) => person.card.id).sort((a, b) => (a < b ? -1 : 1));
+    expect(lists.flat().map(({ memberIds }) => memberIds)).toEqual([ids, ids]);
+  }
+  await expectMembers(stays, moves, leaves);
+  await company.delete(`/host/teams/${team.id}/members/${moves.card.id}`);
+  await expectMembers(stays, leaves);
+  await leaves.delete("/account");
+  await expectMembers(stays);
+  await company.post(`/host/teams/${team.id}/members`, { cardIds: [moves.card.id] });
+  await expectMembers(stays, moves);
+});

@@ -84,3 +84,13 @@ test("access ends on its date, and the log tells the whole story and cannot be c
   const failure = await server.parts.db.execute("delete from audit_entries").catch((error) => error.cause.message);
   expect(failure).toContain("append-only");
 });
+
+test("a period of the audit log is paged without gaps, also through entries of one moment", async () => {
+  const own = await createCompany(server, "Paged");
+  const rows = ["Ägir", "Bo", "Cy"].map((name, n) => ({ email: `${n}@mill.example`, name, teams: ["Design"] }));
+  await own.post("/host/invitations/import", { rows, inviterName: "Robin", createTeams: true });
+  const all = await own.list("/host/audit?action=invitation.created");
+  expect(all).toHaveLength(3);
+  expect(await own.list(`/host/audit?action=invitation.created&since=${all[0].at}&limit=1`)).toEqual(all);
+  expect(await own.list("/host/invitations?q=ägi")).toMatchObject([{ name: "Ägir" }]);
+});

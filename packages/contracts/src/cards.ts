@@ -25,7 +25,7 @@ export type Member = z.infer<typeof Member>;
 
 export const MemberQuery = PageQuery.extend({
   teamId: Id.optional(),
-  q: line("The search", 100).optional().describe("Part of a name or job title"),
+  q: line("The search", 100).optional().describe("Part of the name, job title or address on the card"),
   ids: z
     .string()
     .transform((list) => list.split(","))

@@ -44,7 +44,7 @@ export type HostMember = z.infer<typeof HostMember>;
 export const HostMemberQuery = PageQuery.extend({
   teamId: Id.optional(),
   partyKind: PartyKind.optional(),
-  q: line("The search", 100).optional().describe("Part of the name or address on the card"),
+  q: line("The search", 100).optional().describe("Part of the name, job title or address on the card"),
 });
 export type HostMemberQuery = z.infer<typeof HostMemberQuery>;
 

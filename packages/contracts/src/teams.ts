@@ -5,7 +5,12 @@ import { requiredLine } from "./text";
 
 export const TeamInput = z.object({ name: requiredLine("The team name", limits.teamName) });
 
-export const Team = z.object({ id: Id, companyId: Id, name: z.string(), memberIds: z.array(Id).describe("Card ids") });
+export const Team = z.object({
+  id: Id,
+  companyId: Id,
+  name: z.string(),
+  memberIds: z.array(Id).describe("Card ids, sorted"),
+});
 export type Team = z.infer<typeof Team>;
 
 export const teamServerEvents = [

@@ -1,7 +1,7 @@
 import { Id, type Page, type PageQuery } from "@partners/contracts/common";
 import { toCsv } from "@partners/contracts/csv";
 import type { AuditEntry, AuditFilter } from "@partners/contracts/hosts";
-import { and, desc, eq, gte, lt } from "drizzle-orm";
+import { and, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 import { readCursor, toPage } from "../http/paging";
 import type { Parts } from "../parts";
 import { auditEntries } from "./schema";
@@ -16,25 +16,25 @@ export async function listAudit(
 ): Promise<Page<AuditEntry>> {
   const own = eq(auditEntries.companyId, companyId);
   const lastId = readCursor(cursor, Id);
-  const positionOf = (id: string) =>
-    db
-      .select({ position: auditEntries.position })
-      .from(auditEntries)
-      .where(and(own, eq(auditEntries.id, id)));
+  // A period is read in the order of the index that finds it.
+  const order = since || until ? [auditEntries.at, auditEntries.position] : [auditEntries.position];
+  const key = sql.join(order, sql`, `);
+  const follows = (id: string): SQL =>
+    sql`(${key}) < (select ${key} from ${auditEntries} where ${and(own, eq(auditEntries.id, id))})`;
   const rows = await db
     .select()
     .from(auditEntries)
     .where(
       and(
         own,
-        lastId ? lt(auditEntries.position, positionOf(lastId)) : undefined,
+        lastId ? follows(lastId) : undefined,
         action ? eq(auditEntries.action, action) : undefined,
         subjectId ? eq(auditEntries.subjectId, subjectId) : undefined,
         since ? gte(auditEntries.at, new Date(since)) : undefined,
         until ? lt(auditEntries.at, new Date(until)) : undefined,
       ),
     )
-    .orderBy(desc(auditEntries.position))
+    .orderBy(...order.map(desc))
     .limit(limit + 1);
   return toPage(
     rows,
@@ -51,21 +51,20 @@ export async function listAudit(
   );
 }
 
-export async function* auditAsCsv(parts: Parts, companyId: string, filter: AuditFilter): AsyncGenerator<string> {
-  yield toCsv([["Time", "Actor", "Action", "Subject", "Details", "Entry"]], { startsFile: true });
+export async function* auditAsCsv(parts: Parts, companyId: string, filter: AuditFilter): AsyncGenerator<Uint8Array> {
+  yield Buffer.from(toCsv([["Time", "Actor", "Action", "Subject", "Details", "Entry"]], { startsFile: true }));
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await listAudit(parts, companyId, { ...filter, cursor, limit: EXPORT_BATCH });
-    yield toCsv(
-      items.map((entry) => [
-        entry.at,
-        entry.actor,
-        entry.action,
-        entry.subjectId,
-        JSON.stringify(entry.details),
-        entry.id,
-      ]),
-    );
+    const lines = items.map((entry) => [
+      entry.at,
+      entry.actor,
+      entry.action,
+      entry.subjectId,
+      JSON.stringify(entry.details),
+      entry.id,
+    ]);
+    yield Buffer.from(toCsv(lines));
     cursor = nextCursor ?? undefined;
   } while (cursor);
 }

@@ -3,6 +3,7 @@ import { pageOf, PageQuery } from "@partners/contracts/common";
 import { AuditEntry, AuditFilter } from "@partners/contracts/hosts";
 import { asHost } from "../hosts/guard";
 import { answers, answersFile, router } from "../http/router";
+import { streamOf } from "../storage/stream-of";
 import { auditAsCsv, listAudit } from "./listing";
 
 const tags = ["Host: audit log"];
@@ -31,15 +32,7 @@ export const auditRoutes = router()
       responses: answersFile("CSV in UTF-8"),
     }),
     (c) => {
-      const lines = auditAsCsv(c.env, c.var.host.companyId, c.req.valid("query"));
-      const body = new ReadableStream<Uint8Array>({
-        async pull(stream) {
-          const next = await lines.next();
-          if (next.done) stream.close();
-          else stream.enqueue(Buffer.from(next.value));
-        },
-      });
-      return new Response(body, {
+      return new Response(streamOf(auditAsCsv(c.env, c.var.host.companyId, c.req.valid("query"))), {
         headers: {
           "Content-Type": "text/csv; charset=utf-8",
           "Content-Disposition": 'attachment; filename="audit.csv"',

@@ -16,5 +16,10 @@ export const auditEntries = pgTable(
     subjectId: text().notNull(),
     details: jsonb().$type<Record<string, unknown>>().notNull(),
   },
-  (table) => [index().on(table.companyId, table.position), index().on(table.subjectId)],
+  (table) => [
+    index().on(table.companyId, table.position),
+    index().on(table.companyId, table.at, table.position),
+    index().on(table.companyId, table.action, table.position),
+    index().on(table.subjectId),
+  ],
 );

@@ -3,6 +3,7 @@ import { boolean, index, pgTable, text, unique } from "drizzle-orm/pg-core";
 import { users } from "../accounts/schema";
 import { companyReference } from "../companies/schema";
 import { id, moment } from "../db/columns";
+import { searchFormOf, searchIndex } from "../db/search";
 
 /** A card is the membership. Leaving deletes it, and with it all that references it. */
 export const cards = pgTable(
@@ -25,10 +26,16 @@ export const cards = pgTable(
     meetingMail: boolean().notNull().default(true),
     joinedAt: moment().notNull(),
     updatedAt: moment().notNull(),
+    sortName: searchFormOf("display_name"),
+    searchText: searchFormOf("display_name", "title", "email"),
   },
   (table) => [
     unique("cards_one_per_company").on(table.userId, table.companyId),
-    index("cards_by_name").on(table.companyId, sql`lower(${table.displayName})`, table.id),
+    index("cards_in_order").on(table.companyId, table.sortName, table.id),
+    searchIndex("cards_by_text", table.searchText),
+    index("cards_by_kind")
+      .on(table.companyId, table.partyKind, table.sortName, table.id)
+      .where(sql`${table.partyKind} is not null`),
     index()
       .on(table.accessEndsAt)
       .where(sql`${table.accessEndsAt} is not null`),

@@ -1,13 +1,12 @@
 import type { CardInput } from "@partners/contracts/card-input";
 import type { ProfileCard } from "@partners/contracts/cards";
 import { and, eq, type SQL } from "drizzle-orm";
-import { users } from "../accounts/schema";
 import { only } from "../db/columns";
 import { transact, type Work } from "../db/work";
 import type { RateRule } from "../http/rate-limits";
 import { found } from "../http/refusal";
 import { admit } from "../invitations/admission";
-import { lockMemberships, ownCard } from "../memberships/access";
+import { holdAccount, lockMemberships, ownCard } from "../memberships/access";
 import { peopleWhoSee } from "../memberships/audience";
 import type { Parts } from "../parts";
 import { discardImages, storeImage } from "../storage/images";
@@ -35,8 +34,7 @@ export async function saveCard(
 ): Promise<ProfileCard> {
   await parts.rateLimits.spend(cardChanges, `${userId} ${companyId}`);
   return transact(parts, async (work) => {
-    // The account before the company, in the order in which deleting an account locks them.
-    found((await work.db.select().from(users).where(eq(users.id, userId)).for("key share"))[0], "Company");
+    await holdAccount(work, userId);
     await lockMemberships(work, companyId);
     const values = { ...input, updatedAt: work.now };
     const [changed] = await work.db.update(cards).set(values).where(heldBy(userId, companyId)).returning();

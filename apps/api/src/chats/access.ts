@@ -1,7 +1,9 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { found } from "../http/refusal";
 import { sharesTeam } from "../memberships/access";
+import { rostersOf, stampedTeam } from "../memberships/rosters";
 import type { Parts } from "../parts";
+import { teams } from "../teams/schema";
 import { channelMembers, channels } from "./schema";
 
 /** A direct chat is read-only once its two cards share no team. */
@@ -31,20 +33,27 @@ const accessQuery = ({ db }: Parts) =>
 
 const audienceQuery = ({ db }: Parts) =>
   db
-    .select({ ...accessFields, audience: audienceOf(sql`channels.id`) })
+    .select({
+      access: accessFields,
+      team: stampedTeam,
+      pairAudience: sql<string[]>`case when channels.team_id is null then ${audienceOf(sql`channels.id`)} end`,
+    })
     .from(channelMembers)
     .innerJoin(channels, isOwnChannel)
+    .leftJoin(teams, eq(teams.id, channels.teamId))
     .prepare("channel_audience");
 
 export async function channelAccess(parts: Parts, userId: string, channelId: string): Promise<ChannelAccess> {
   return found((await parts.once(accessQuery).execute({ userId, channelId }))[0], "Chat");
 }
 
-/** For a caller that goes on to publish. The audience costs as much as the team is large. */
+/** For a caller that goes on to publish. */
 export async function ownChannel(
   parts: Parts,
   userId: string,
   channelId: string,
 ): Promise<ChannelAccess & { audience: string[] }> {
-  return found((await parts.once(audienceQuery).execute({ userId, channelId }))[0], "Chat");
+  const [row] = await parts.once(audienceQuery).execute({ userId, channelId });
+  const { access, team, pairAudience } = found(row, "Chat");
+  return { ...access, audience: team ? (await rostersOf(parts, [team]))(team.id).userIds : pairAudience };
 }

@@ -4,11 +4,13 @@ import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import type { CardRow } from "../cards/schema";
 import { only } from "../db/columns";
 import { transact } from "../db/work";
-import { readCursor, toPage } from "../http/paging";
+import { readCursor } from "../http/paging";
 import { invalid } from "../http/refusal";
 import { lockMemberships, ownCard, visibleCard } from "../memberships/access";
+import { toActivityPage } from "../memberships/activity-page";
+import { rostersOf, stampedTeam } from "../memberships/rosters";
 import type { Parts } from "../parts";
-import { teamMembers } from "../teams/schema";
+import { teamMembers, teams } from "../teams/schema";
 import { channelMembers, channels, messages } from "./schema";
 import { seenSeq, unreadInChannel } from "./unread";
 import { loadFiles, messageView } from "./views";
@@ -20,25 +22,29 @@ async function channelsOf(parts: Parts, card: CardRow, matching: SQL | undefined
       last: messages,
       unread: unreadInChannel,
       readSeq: seenSeq,
-      memberIds: sql<string[]>`coalesce(
-        channels.pair, array(select card_id from ${teamMembers} where team_id = channels.team_id))`,
+      team: stampedTeam,
       sharedTeamIds: sql<string[]>`array(
         select team_id from ${teamMembers} one join ${teamMembers} other using (team_id)
         where one.card_id = channels.pair[1] and other.card_id = channels.pair[2] order by team_id)`,
     })
     .from(channelMembers)
     .innerJoin(channels, eq(channels.id, channelMembers.channelId))
+    .leftJoin(teams, eq(teams.id, channels.teamId))
     .leftJoin(messages, and(eq(messages.channelId, channels.id), eq(messages.seq, channels.lastSeq)))
     .where(and(eq(channelMembers.cardId, card.id), matching))
     .orderBy(channelMembers.channelId)
     .limit(limit);
-  const views = rows.map(({ channel, last, unread, readSeq, memberIds, sharedTeamIds }): Channel => ({
+  const rosterOf = await rostersOf(
+    parts,
+    rows.flatMap(({ team }) => team ?? []),
+  );
+  const views = rows.map(({ channel, last, unread, readSeq, sharedTeamIds }): Channel => ({
     id: channel.id,
     companyId: channel.companyId,
     kind: channel.teamId ? "team" : "direct",
     teamId: channel.teamId,
     teamIds: channel.teamId ? [channel.teamId] : sharedTeamIds,
-    memberIds,
+    memberIds: channel.pair ?? rosterOf(channel.teamId ?? "").cardIds,
     readOnly: !channel.teamId && sharedTeamIds.length === 0,
     unread,
     readSeq,
@@ -52,7 +58,6 @@ async function channelsOf(parts: Parts, card: CardRow, matching: SQL | undefined
   return views;
 }
 
-/** Pages are cut by id, which activity cannot reorder. Within a page the most recent activity comes first. */
 export async function listChannels(
   parts: Parts,
   userId: string,
@@ -62,14 +67,7 @@ export async function listChannels(
   const card = await ownCard(parts, userId, companyId);
   const after = readCursor(query.cursor, Id);
   const rows = await channelsOf(parts, card, after ? gt(channelMembers.channelId, after) : undefined, query.limit + 1);
-  const page = toPage(
-    rows,
-    query.limit,
-    (channel) => channel.id,
-    (channel) => channel,
-  );
-  page.items.sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
-  return page;
+  return toActivityPage(rows, query.limit);
 }
 
 /** Finds or makes the one chat between two cards. */

@@ -33,7 +33,13 @@ export const channelMembers = pgTable(
     startSeq: integer().notNull().default(0),
     readSeq: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.channelId, table.userId] }), index().on(table.cardId, table.channelId)],
+  (table) => [
+    primaryKey({ columns: [table.channelId, table.userId] }),
+    index().on(table.cardId, table.channelId),
+    index("read_marks")
+      .on(table.channelId, table.readSeq, table.cardId)
+      .where(sql`${table.readSeq} > 0`),
+  ],
 );
 
 export const messages = pgTable(

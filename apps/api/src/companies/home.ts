@@ -4,9 +4,10 @@ import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { cards } from "../cards/schema";
 import { ownCardView } from "../cards/views";
 import { lastMessageAt, unreadMessages } from "../chats/unread";
-import { readCursor, toPage } from "../http/paging";
+import { readCursor } from "../http/paging";
 import { found } from "../http/refusal";
 import { liveMeetingCount } from "../meetings/listing";
+import { toActivityPage } from "../memberships/activity-page";
 import type { Parts } from "../parts";
 import { lastPostFor, unreadTopicsOf } from "../posts/unread";
 import { teamMembers, teams } from "../teams/schema";
@@ -48,18 +49,10 @@ async function memberships(parts: Parts, userId: string, matching: SQL | undefin
   }));
 }
 
-/** Pages are cut by id, which activity cannot reorder. Within a page the most recent activity comes first. */
 export async function listCompanies(parts: Parts, userId: string, query: PageQuery): Promise<Page<Company>> {
   const after = readCursor(query.cursor, Id);
   const rows = await memberships(parts, userId, after ? gt(cards.companyId, after) : undefined, query.limit + 1);
-  const page = toPage(
-    rows,
-    query.limit,
-    (company) => company.id,
-    (company) => company,
-  );
-  page.items.sort((a, b) => Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt));
-  return page;
+  return toActivityPage(rows, query.limit);
 }
 
 export async function getCompany(parts: Parts, userId: string, companyId: string): Promise<Company> {

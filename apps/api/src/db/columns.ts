@@ -13,9 +13,6 @@ export const textArray = (values: readonly string[]): SQL => sql`${sql.param(val
 export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
   sql`${column} = any(${textArray(values)})`;
 
-/** A pattern for ILIKE that finds the text anywhere, with no character of it special. */
-export const containing = (needle: string): string => `%${needle.replaceAll(/[\\%_]/g, "\\$&")}%`;
-
 /** The row of a statement that always returns one. */
 export function only<Row>(rows: readonly Row[]): Row {
   const [row] = rows;

@@ -1,72 +1,54 @@
 import type { Page } from "@partners/contracts/common";
 import { PartyKind, type HostMember, type HostMemberQuery, type MemberChange } from "@partners/contracts/hosts";
-import { and, eq, ilike, lte, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, lte, type SQL } from "drizzle-orm";
 import { record, type Actor } from "../audit/record";
-import { cards, type CardRow } from "../cards/schema";
+import { pageOfCards } from "../cards/directory";
+import { cards } from "../cards/schema";
 import { cardView } from "../cards/views";
-import { containing, only } from "../db/columns";
+import { only } from "../db/columns";
 import type { Work } from "../db/work";
-import { NameCursor, readCursor, toPage } from "../http/paging";
 import { found } from "../http/refusal";
 import { futureMoment } from "../invitations/lifetime";
 import type { Sweep } from "../jobs/sweeps";
 import { isInTeam } from "../memberships/access";
 import { endMemberships } from "../memberships/service";
 import type { Parts } from "../parts";
-import { teamMembers } from "../teams/schema";
 import { requireMembers, requireTeams } from "./access";
 import { announceBadge } from "./badge";
 import { noteDepartures } from "./departures";
 import { inCompany } from "./turns";
 
-const sortName = sql<string>`lower(${cards.displayName})`;
-
-const findMembers = ({ db }: Parts, companyId: string, matching: SQL | undefined, limit: number) =>
-  db
-    .select({
-      card: cards,
-      sortName,
-      teamIds: sql<
-        string[]
-      >`array(select team_id from ${teamMembers} where card_id = cards.id order by joined_at, team_id)`,
-    })
-    .from(cards)
-    .where(and(eq(cards.companyId, companyId), matching))
-    .orderBy(sortName, cards.id)
-    .limit(limit);
-
-const memberView = (parts: Parts, { card, teamIds }: { card: CardRow; teamIds: string[] }): HostMember => ({
-  ...cardView(parts, card),
-  teamIds,
-  partyKind: PartyKind.nullable().parse(card.partyKind),
-  joinedAt: card.joinedAt.toISOString(),
-  accessEndsAt: card.accessEndsAt?.toISOString() ?? null,
-});
+const membersWhere = (
+  parts: Parts,
+  companyId: string,
+  query: HostMemberQuery,
+  matching: SQL | undefined,
+): Promise<Page<HostMember>> =>
+  pageOfCards(parts, query, {
+    companyId,
+    matching,
+    view: (card, teamIds) => ({
+      ...cardView(parts, card),
+      teamIds,
+      partyKind: PartyKind.nullable().parse(card.partyKind),
+      joinedAt: card.joinedAt.toISOString(),
+      accessEndsAt: card.accessEndsAt?.toISOString() ?? null,
+    }),
+  });
 
 export async function listAllMembers(
   parts: Parts,
   companyId: string,
-  { teamId, partyKind, q, cursor, limit }: HostMemberQuery,
+  query: HostMemberQuery,
 ): Promise<Page<HostMember>> {
+  const { teamId, partyKind } = query;
   if (teamId) await requireTeams(parts, companyId, [teamId]);
-  const after = readCursor(cursor, NameCursor);
-  const matching = and(
-    teamId ? isInTeam(cards.id, teamId) : undefined,
-    partyKind && eq(cards.partyKind, partyKind),
-    q ? or(ilike(cards.displayName, containing(q)), ilike(cards.email, containing(q))) : undefined,
-    after && sql`(${sortName}, ${cards.id}) > (${after[0]}, ${after[1]})`,
-  );
-  const rows = await findMembers(parts, companyId, matching, limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.sortName, row.card.id],
-    (row) => memberView(parts, row),
-  );
+  const matching = and(teamId ? isInTeam(cards.id, teamId) : undefined, partyKind && eq(cards.partyKind, partyKind));
+  return membersWhere(parts, companyId, query, matching);
 }
 
 export async function getMember(parts: Parts, companyId: string, id: string): Promise<HostMember> {
-  return memberView(parts, found((await findMembers(parts, companyId, eq(cards.id, id), 1))[0], "Member"));
+  return found((await membersWhere(parts, companyId, { limit: 1 }, eq(cards.id, id))).items[0], "Member");
 }
 
 export function changeMember(parts: Parts, host: Actor, id: string, change: MemberChange): Promise<HostMember> {

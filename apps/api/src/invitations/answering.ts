@@ -1,15 +1,14 @@
 import type { Page, PageQuery } from "@partners/contracts/common";
 import type { Invitation } from "@partners/contracts/invitations";
 import { and, eq, or, sql } from "drizzle-orm";
-import { users } from "../accounts/schema";
 import { cards } from "../cards/schema";
 import { only } from "../db/columns";
 import { transact, type Work } from "../db/work";
 import { announceBadge } from "../hosts/badge";
 import { readCursor, TimeCursor, toPage } from "../http/paging";
 import type { RateRule } from "../http/rate-limits";
-import { conflict, found, Refusal } from "../http/refusal";
-import { lockMemberships } from "../memberships/access";
+import { conflict, Refusal } from "../http/refusal";
+import { holdAccount, lockMemberships } from "../memberships/access";
 import type { Parts } from "../parts";
 import { findReceived, olderThan, pageKey, receivedOffer } from "./access";
 import { grant, standingAfter } from "./admission";
@@ -73,8 +72,7 @@ function answer(
   decide: (work: Work, offer: ReceivedOffer) => Promise<void>,
 ): Promise<Invitation> {
   return transact(parts, async (work) => {
-    // The account before the company, in the order in which deleting an account locks them.
-    found((await work.db.select().from(users).where(eq(users.id, userId)).for("key share"))[0], "Invitation");
+    await holdAccount(work, userId);
     await lockMemberships(work, (await receivedOffer(work, userId, id)).company.id);
     await decide(work, await receivedOffer(work, userId, id));
     return getReceived(work, userId, id);

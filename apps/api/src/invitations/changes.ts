@@ -54,6 +54,6 @@ export async function withdrawWhere(work: Work, actor: Actor, matching: SQL | un
 export function withdrawFromFormerMembers(work: Work, actor: Actor, cardIds: readonly string[]): Promise<void> {
   const toCard = isAnyOf(invitations.cardId, cardIds);
   const joinedThrough = sql`select used.email from ${invitations} used where used.member_card_id = any(${textArray(cardIds)})`;
-  const toAddress = sql`${invitations.email} in (${joinedThrough})`;
+  const toAddress = sql`${invitations.email} = any(array(${joinedThrough}))`;
   return withdrawWhere(work, actor, actor.name === "partner" ? toCard : sql`(${toCard} or ${toAddress})`);
 }

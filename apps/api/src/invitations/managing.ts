@@ -1,9 +1,9 @@
 import type { Page } from "@partners/contracts/common";
 import type { HostInvitation, HostInvitationQuery } from "@partners/contracts/host-invitations";
 import { normaliseCode } from "@partners/contracts/invitations";
-import { and, arrayContains, eq, ilike, isNotNull, lte, or, type SQL } from "drizzle-orm";
+import { and, arrayContains, eq, isNotNull, lte, or, type SQL } from "drizzle-orm";
 import type { Actor } from "../audit/record";
-import { containing } from "../db/columns";
+import { mentions } from "../db/search";
 import type { Work } from "../db/work";
 import { requireMembers } from "../hosts/access";
 import { inCompany } from "../hosts/turns";
@@ -33,18 +33,12 @@ export async function listIssued(
   companyId: string,
   { status, teamId, partyKind, q, cursor, limit }: HostInvitationQuery,
 ): Promise<Page<HostInvitation>> {
-  const mentions = (text: string): SQL | undefined =>
-    or(
-      ilike(invitations.email, containing(text)),
-      ilike(invitations.name, containing(text)),
-      eq(invitations.code, normaliseCode(text)),
-    );
   const matching = and(
     eq(invitations.companyId, companyId),
     status && hasStatus(status, parts.clock.now()),
     teamId ? arrayContains(invitations.teamIds, [teamId]) : undefined,
     partyKind && eq(invitations.partyKind, partyKind),
-    q ? mentions(q) : undefined,
+    q ? or(mentions(invitations.searchText, q), eq(invitations.code, normaliseCode(q))) : undefined,
     olderThan(readCursor(cursor, TimeCursor)),
   );
   return toPage(await findOffers(parts, matching, limit + 1), limit, pageKey, (offer) => hostView(parts, offer));

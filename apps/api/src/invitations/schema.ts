@@ -5,6 +5,7 @@ import { boolean, index, pgTable, primaryKey, text, uniqueIndex } from "drizzle-
 import { users } from "../accounts/schema";
 import { companyReference } from "../companies/schema";
 import { id, moment } from "../db/columns";
+import { searchFormOf, searchIndex } from "../db/search";
 
 export const invitations = pgTable(
   "invitations",
@@ -37,10 +38,22 @@ export const invitations = pgTable(
     remindAt: moment(),
     idempotencyKey: text(),
     requestDigest: text(),
+    searchText: searchFormOf("email", "name"),
   },
   (table) => [
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.companyId, table.state, table.createdAt, table.id),
+    index("invitations_by_kind")
+      .on(table.companyId, table.partyKind, table.createdAt, table.id)
+      .where(sql`${table.partyKind} is not null`),
+    index("invitations_to_renew")
+      .on(table.companyId, table.createdAt, table.id)
+      .where(sql`${table.renewalAskedAt} is not null`),
+    index("invitations_by_expiry")
+      .on(table.companyId, table.expiresAt)
+      .where(sql`${table.state} = 'pending'`),
+    index("invitations_by_team").using("gin", table.teamIds),
+    searchIndex("invitations_by_text", table.searchText),
     index().on(table.email),
     index()
       .on(table.cardId)

@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { users } from "../accounts/schema";
 import { cards, type CardRow } from "../cards/schema";
 import { companies } from "../companies/schema";
 import { isAnyOf } from "../db/columns";
@@ -59,4 +60,10 @@ export async function requireInTeam({ db }: Parts, teamId: string, cardIds: read
 /** Changes to who belongs to a company take turns. Take this before any other lock in that company. */
 export async function lockMemberships(work: Work, companyId: string): Promise<void> {
   await work.db.select({ id: companies.id }).from(companies).where(eq(companies.id, companyId)).for("no key update");
+}
+
+/** Keeps an account from being deleted meanwhile. Deleting locks it before its companies, so do the same. */
+export async function holdAccount(work: Work, userId: string): Promise<void> {
+  const [user] = await work.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("key share");
+  found(user, "Account");
 }

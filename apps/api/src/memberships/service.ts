@@ -10,6 +10,7 @@ import { discardImages } from "../storage/images";
 import { teamMembers, teams } from "../teams/schema";
 import { lockMemberships } from "./access";
 import { ownersOfCards, peopleInTeams } from "./audience";
+import { restamp } from "./rosters";
 
 /** One card's place in one team. */
 export interface Place {
@@ -20,8 +21,10 @@ export interface Place {
 const place = { teamId: teamMembers.teamId, cardId: teamMembers.cardId };
 const distinct = (places: readonly Place[], key: keyof Place): string[] => [...new Set(places.map((one) => one[key]))];
 
-async function announceToTeams(work: Work, companyId: string, places: readonly Place[]): Promise<void> {
-  work.publish(await peopleInTeams(work, distinct(places, "teamId")), { type: "teams.changed", companyId });
+async function recordTeamChange(work: Work, companyId: string, places: readonly Place[]): Promise<void> {
+  const teamIds = distinct(places, "teamId");
+  await restamp(work, teamIds);
+  work.publish(await peopleInTeams(work, teamIds), { type: "teams.changed", companyId });
 }
 
 /** Adds every card to every team, passing over ids that are not this company's. Returns the places that are new. */
@@ -48,7 +51,7 @@ export async function addToTeams(
   await joinTeamChannels(work, added);
   const newcomers = await ownersOfCards(work, distinct(added, "cardId"));
   work.publish(newcomers, { type: "access.changed", companyId, lostTeamIds: [] });
-  await announceToTeams(work, companyId, added);
+  await recordTeamChange(work, companyId, added);
   return added;
 }
 
@@ -65,7 +68,7 @@ async function takePlaces(
     .returning(place);
   await leaveTeamChannel(work, cardIds, teamId);
   await leaveMeetings(work, cardIds, teamId);
-  await announceToTeams(work, companyId, lost);
+  await recordTeamChange(work, companyId, lost);
   return lost;
 }
 

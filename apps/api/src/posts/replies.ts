@@ -9,10 +9,10 @@ import { found } from "../http/refusal";
 import { peopleInTeams } from "../memberships/audience";
 import type { Parts } from "../parts";
 import { lockedReply, lockedTopic, readableTopic, requireAuthor, requireStanding } from "./access";
-import { replies, topics, type ReplyRow, type TopicRow } from "./schema";
+import { replies, type ReplyRow, type TopicRow } from "./schema";
 import { recordRead } from "./unread";
 import { replyView, topicView } from "./views";
-import { postWrites, replaceFiles } from "./writing";
+import { postWrites, replaceFiles, updateTopic } from "./writing";
 
 const repliesTo = ({ db }: Parts, topicId: string, matching: SQL | undefined) =>
   db
@@ -55,9 +55,6 @@ async function announce(
   work.publish(await peopleInTeams(work, [topic.teamId]), { type, topic: topicView(topic, files), reply });
   return reply;
 }
-
-const updateTopic = async (work: Work, topicId: string, values: Partial<TopicRow>): Promise<TopicRow> =>
-  only(await work.db.update(topics).set(values).where(eq(topics.id, topicId)).returning());
 
 const updateReply = async (work: Work, replyId: string, values: Partial<ReplyRow>): Promise<ReplyRow> =>
   only(await work.db.update(replies).set(values).where(eq(replies.id, replyId)).returning());

@@ -14,7 +14,7 @@ import { isUnread, lockedTopic, readableTopic, requireAuthor, requireStanding } 
 import { topics, type TopicRow } from "./schema";
 import { recordRead } from "./unread";
 import { topicView } from "./views";
-import { postWrites, replaceFiles } from "./writing";
+import { postWrites, replaceFiles, updateTopic } from "./writing";
 
 /** Merges the newest of each of the person's teams, so that its cost does not grow with the company's topics. */
 export async function listTopics(
@@ -91,11 +91,6 @@ export function createTopic(parts: Parts, userId: string, teamId: string, input:
   });
 }
 
-async function rewrite(work: Work, topicId: string, values: Partial<TopicRow>): Promise<Topic> {
-  const row = only(await work.db.update(topics).set(values).where(eq(topics.id, topicId)).returning());
-  return announce(work, "topic.changed", row);
-}
-
 export function editTopic(parts: Parts, userId: string, topicId: string, change: TopicChange): Promise<Topic> {
   return transact(parts, async (work) => {
     const { topic, card } = await lockedTopic(work, userId, topicId);
@@ -103,7 +98,8 @@ export function editTopic(parts: Parts, userId: string, topicId: string, change:
     requireStanding(topic);
     await work.rateLimits.spend(postWrites, card.id);
     if (change.attachmentIds) await replaceFiles(work, card, topic, change.attachmentIds);
-    return rewrite(work, topicId, { title: change.title, body: change.body, editedAt: work.now });
+    const edited = await updateTopic(work, topicId, { title: change.title, body: change.body, editedAt: work.now });
+    return announce(work, "topic.changed", edited);
   });
 }
 
@@ -113,6 +109,6 @@ export function deleteTopic(parts: Parts, userId: string, topicId: string): Prom
     const { topic, card } = await lockedTopic(work, userId, topicId);
     requireAuthor(topic, card);
     await detach(work, [topicId]);
-    return rewrite(work, topicId, { title: "", body: "", deleted: true });
+    return announce(work, "topic.changed", await updateTopic(work, topicId, { title: "", body: "", deleted: true }));
   });
 }

@@ -1,6 +1,7 @@
 import { S3Client } from "bun";
 import type { Settings } from "../settings";
 import type { Storage } from "./storage";
+import { streamOf } from "./stream-of";
 
 const PART_BYTES = 5 * 1024 * 1024;
 
@@ -12,17 +13,6 @@ export function s3Client(bucketUrl: string, settings: Settings): S3Client {
     region: settings.S3_REGION,
     accessKeyId: settings.S3_ACCESS_KEY_ID,
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-  });
-}
-
-function streamOf(source: AsyncIterable<Uint8Array>): ReadableStream<Uint8Array> {
-  const chunks = source[Symbol.asyncIterator]();
-  return new ReadableStream({
-    async pull(stream) {
-      const { done, value } = await chunks.next();
-      if (done) stream.close();
-      else stream.enqueue(value);
-    },
   });
 }
 

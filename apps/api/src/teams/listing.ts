@@ -2,8 +2,9 @@ import type { Page, PageQuery } from "@partners/contracts/common";
 import type { Team } from "@partners/contracts/teams";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { NameCursor, readCursor, toPage } from "../http/paging";
+import { rostersOf, stampedTeam } from "../memberships/rosters";
 import type { Parts } from "../parts";
-import { teamMembers, teams } from "./schema";
+import { teams } from "./schema";
 
 /** The company's matching teams, by name. */
 export async function listTeams(
@@ -15,19 +16,16 @@ export async function listTeams(
   const sortName = sql<string>`lower(${teams.name})`;
   const after = readCursor(query.cursor, NameCursor);
   const rows = await parts.db
-    .select({
-      team: teams,
-      sortName,
-      memberIds: sql<string[]>`array(select card_id from ${teamMembers} where team_id = teams.id)`,
-    })
+    .select({ ...stampedTeam, name: teams.name, sortName })
     .from(teams)
     .where(and(eq(teams.companyId, companyId), matching, after && sql`${sortName} > ${after[0]}`))
     .orderBy(sortName)
     .limit(query.limit + 1);
+  const rosterOf = await rostersOf(parts, rows);
   return toPage(
     rows,
     query.limit,
-    (row) => [row.sortName, row.team.id],
-    ({ team, memberIds }) => ({ id: team.id, companyId, name: team.name, memberIds }),
+    (row) => [row.sortName, row.id],
+    ({ id, name }) => ({ id, companyId, name, memberIds: rosterOf(id).cardIds }),
   );
 }

@@ -6,7 +6,14 @@ import { id, moment } from "../db/columns";
 
 export const teams = pgTable(
   "teams",
-  { id: id(), companyId: companyReference(), name: text().notNull(), createdAt: moment().notNull() },
+  {
+    id: id(),
+    companyId: companyReference(),
+    name: text().notNull(),
+    createdAt: moment().notNull(),
+    /** Changes whenever the members do. */
+    rosterStamp: text().notNull().default(""),
+  },
   (table) => [uniqueIndex("teams_by_name").on(table.companyId, sql`lower(${table.name})`)],
 );
 

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from "@partners/contracts/common";
+import { Seq, type Page, type PageQuery } from "@partners/contracts/common";
 import type { ClientEventOf, ServerEventOf } from "@partners/contracts/events";
 import { board, type Stroke, type StrokeInput } from "@partners/contracts/whiteboard";
 import { and, eq, gt, sql } from "drizzle-orm";
@@ -16,7 +16,7 @@ import { strokes } from "./schema";
 type Outcome = ServerEventOf<"whiteboard.settled">["outcome"];
 type StrokeRow = typeof strokes.$inferSelect;
 
-const SeqCursor = z.tuple([z.int32(), z.int32()]);
+const SeqCursor = z.tuple([z.int32(), Seq]);
 
 const strokeView = ({ meetingId, authorCardId, seq, epoch, createdAt }: StrokeRow, ink: StrokeInput): Stroke => ({
   ...ink,
