@@ -24,7 +24,7 @@ export function addMemberCommands(program: Command): void {
   remoteCommand(group, "list", "List members", "members list --kind media")
     .option("--team <name>", "only this team's")
     .addOption(kindOption("only this kind of party"))
-    .option("--search <text>", "part of the name or address on the card")
+    .option("--search <text>", "part of the name, job title or address on the card")
     .action(
       connected(
         async ({ api, print }, { team, kind, search }: { team?: string; kind?: PartyKind; search?: string }) => {

@@ -1,22 +1,21 @@
-import Table from "cli-table3";
-
 type Cell = string | number | null | undefined;
-
-const BORDERS =
-  "top top-mid top-left top-right bottom bottom-mid bottom-left bottom-right left left-mid mid mid-mid right right-mid middle";
 
 /** Other people's text must not steer the terminal. */
 export const plain = (cell: Cell): string => String(cell ?? "").replaceAll(/\p{Cc}/gu, " ");
 
 export function table<Item>(items: readonly Item[], columns: Record<string, (item: Item) => Cell>): string {
   if (items.length === 0) return "None.";
-  const grid = new Table({
-    head: Object.keys(columns),
-    chars: Object.fromEntries(BORDERS.split(" ").map((part) => [part, ""])),
-    style: { head: [], border: [], "padding-left": 0, "padding-right": 2 },
+  const cellsByColumn = Object.entries(columns).map(([head, read]) => {
+    const cells = [head, ...items.map((item) => plain(read(item)))];
+    const width = cells.reduce((widest, cell) => Math.max(widest, Bun.stringWidth(cell)), 0) + 2;
+    return cells.map((cell) => cell + " ".repeat(width - Bun.stringWidth(cell)));
   });
-  for (const item of items) grid.push(Object.values(columns).map((read) => plain(read(item))));
-  return grid.toString().replaceAll(/ +$/gm, "");
+  const line = (row: number): string =>
+    cellsByColumn
+      .map((cells) => cells[row])
+      .join("")
+      .trimEnd();
+  return Array.from({ length: items.length + 1 }, (_, row) => line(row)).join("\n");
 }
 
 export const minute = (timestamp: string | null): string =>
