@@ -109,7 +109,7 @@ test("a webhook is signed, and retried under the same id", async () => {
 
 test("an endpoint that does not answer holds one worker, and no other company's mail", async () => {
   const [answer, waiting] = [Promise.withResolvers(), []];
-  await using silent = Bun.serve({
+  const silent = Bun.serve({
     hostname: "127.0.0.1",
     port: 0,
     fetch: (request) => waiting.push(request) && answer.promise.then(() => new Response()),
@@ -122,6 +122,7 @@ test("an endpoint that does not answer holds one worker, and no other company's 
   expect(waiting).toHaveLength(1);
   answer.resolve();
   await eventually("the rest", async () => waiting.length === 10);
+  await silent.stop();
 });
 
 test("by default a loopback endpoint is refused when it is added, and again before each delivery", async () => {
