@@ -93,7 +93,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): R
   const colors = useColors();
   const control = (
     <Switch
-      aria-label={row.title}
+      accessibilityLabel={row.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -43,7 +43,7 @@ export function Loading(): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" color={colors.muted} />
+      <ActivityIndicator accessibilityLabel="Loading" color={colors.muted} />
     </View>
   );
 }
