@@ -8,6 +8,7 @@ const shared = {
   onWarning: "#111827",
   onHeader: "#ffffff",
   onHeaderMuted: "#c3c8d0",
+  onHeaderAccent: "#7cb9f0",
   headerPressed: "rgba(255, 255, 255, 0.15)",
   scrim: "rgba(0, 0, 0, 0.4)",
   stage: "#000000",

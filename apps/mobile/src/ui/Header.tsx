@@ -53,7 +53,7 @@ export function Header({ title, subtitle, back = true, leading, actions }: Heade
             </Text>
           ) : null}
         </View>
-        {actions}
+        {actions ?? <View style={styles.inset} />}
       </HeaderBar>
       {use(HeaderStripContext)}
     </>

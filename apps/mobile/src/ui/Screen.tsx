@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "../platform/keyboard";
-import { space, themedStyles } from "../theme";
+import { size, space, themedStyles } from "../theme";
 import { Header, type HeaderProps } from "./Header";
 import { Column } from "./layout";
 import { QueryView } from "./states";
@@ -27,7 +27,7 @@ export function Screen({ layout = "fill", footer, children, ...header }: Props):
     >
       <Header {...header} />
       {layout === "fill" ? (
-        <Column style={[styles.fill, !footer && styles.unbounded]}>{children}</Column>
+        <Column style={[styles.fill, footer ? styles.discussion : styles.unbounded]}>{children}</Column>
       ) : (
         <KeyboardAwareScrollView
           enabled={!footer}
@@ -40,7 +40,7 @@ export function Screen({ layout = "fill", footer, children, ...header }: Props):
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-          <Column style={styles.footerContent}>{footer}</Column>
+          <Column style={[styles.footerContent, layout === "fill" && styles.discussion]}>{footer}</Column>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -63,6 +63,7 @@ export function WaitingScreen({ query, missing, ...header }: WaitingProps): Reac
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
+  discussion: { maxWidth: size.discussion },
   unbounded: { maxWidth: "100%" },
   grow: { flexGrow: 1 },
   form: { padding: space.lg, gap: space.lg },

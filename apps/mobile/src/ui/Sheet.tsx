@@ -15,6 +15,8 @@ interface Props {
   onClose: () => void;
   /** `rows` scrolls full-width rows, `form` pads and spaces its content, `fill` is tall and left to a list. */
   layout?: "rows" | "form" | "fill";
+  /** True while it holds typed text, which a stray tap beside it must not lose. */
+  unsaved?: boolean;
   children: ReactNode;
 }
 
@@ -23,7 +25,7 @@ export function Sheet({ visible, ...props }: Props): ReactElement | null {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, layout = "rows", children }: Omit<Props, "visible">): ReactElement {
+function OpenSheet({ title, onClose, layout = "rows", unsaved, children }: Omit<Props, "visible">): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
@@ -34,7 +36,7 @@ function OpenSheet({ title, onClose, layout = "rows", children }: Omit<Props, "v
   return (
     <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-        <Pressable aria-hidden {...pointerOnly} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden {...pointerOnly} disabled={unsaved} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[
             styles.sheet,
@@ -85,6 +87,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.xs, alignItems: "flex-start" },
-  title: { flex: 1, minWidth: 0, paddingVertical: space.sm },
+  title: { flex: 1, paddingVertical: 10 },
   form: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm, gap: space.lg },
 }));

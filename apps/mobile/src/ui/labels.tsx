@@ -45,14 +45,13 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  role?: "radio" | "checkbox";
 }
 
 /** One of a few choices. */
-export function Chip({ label, selected, onPress, role = "radio" }: ChipProps): ReactElement {
+export function Chip({ label, selected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable role={role} aria-checked={selected} onPress={onPress} style={styles.reach}>
+    <Pressable role="radio" aria-checked={selected} onPress={onPress} style={styles.reach}>
       {({ pressed }) => (
         <View style={[styles.chip, selected && styles.selectedChip, pressed && styles.pressedChip]}>
           <Text

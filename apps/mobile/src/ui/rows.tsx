@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { type PressableProps, StyleSheet, View } from "react-native";
+import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
+import { pointerOnly } from "../platform/focus";
 import { space, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Row, useLargeType } from "./layout";
@@ -85,22 +86,20 @@ export function ListRow({
 
 interface ToggleProps extends Pick<RowProps, "title" | "subtitle" | "icon" | "leading" | "lines"> {
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
+export function SwitchRow({ value, onChange, ...row }: ToggleProps): ReactElement {
   const colors = useColors();
-  const control = (
-    <Switch
-      accessibilityLabel={row.title}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      color={colors.accentText}
-    />
+  return (
+    <Row gap="xs" style={styles.switchRow}>
+      {/* The words are a larger target than the switch, which alone serves keyboards and screen readers. */}
+      <Pressable {...pointerOnly} accessible={false} onPress={() => onChange(!value)} style={styles.texts}>
+        <ListRow lines={3} {...row} />
+      </Pressable>
+      <Switch accessibilityLabel={row.title} value={value} onValueChange={onChange} color={colors.accentText} />
+    </Row>
   );
-  return <ListRow lines={3} {...row} compact trailing={control} />;
 }
 
 export function CheckboxRow({ value, onChange, ...row }: ToggleProps): ReactElement {
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, maxWidth: "100%" },
   tag: { maxWidth: "45%" },
   below: { alignItems: "flex-start", paddingTop: space.xs },
+  switchRow: { paddingRight: space.lg },
   disabled: { opacity: 0.5 },
   section: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
 });

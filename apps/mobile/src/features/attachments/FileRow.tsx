@@ -8,6 +8,8 @@ export function formatSize(bytes: number): string {
   return bytes < 2 ** 20 ? `${Math.round(bytes / 1024)} KB` : `${Math.ceil((bytes / 2 ** 20) * 10) / 10} MB`;
 }
 
+export const FILE_WIDTH = 320;
+
 const ICONS: Record<string, IconName> = { image: "image", video: "video" };
 
 interface Props {
@@ -49,8 +51,6 @@ export function FileRow({ file, progress, failure, children }: Props): ReactElem
     </View>
   );
 }
-
-export const FILE_WIDTH = 320;
 
 const useStyles = themedStyles((colors) => ({
   row: {

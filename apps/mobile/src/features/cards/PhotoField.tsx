@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { photos, type Picture } from "../../platform/photos";
-import { Banner, Button, Row, Stack } from "../../ui";
+import { Banner, Button, IconButton, Row, Stack } from "../../ui";
 import type { DraftPhoto } from "./card-draft";
 import { CropSheet } from "./CropSheet";
 
@@ -20,8 +20,10 @@ export function PhotoField({ photo, onChange }: Props): ReactElement {
       <Row wrap>
         <Button {...button} icon="camera" label="Take photo" onPress={() => pick("camera")} />
         <Button {...button} icon="image" label="Choose photo" onPress={() => pick("gallery")} />
+        {photo ? (
+          <IconButton icon="trash" label="Remove photo" color="errorText" onPress={() => onChange(null)} />
+        ) : null}
       </Row>
-      {photo ? <Button small kind="dangerLink" label="Remove photo" onPress={() => onChange(null)} /> : null}
       {picked === "denied" ? (
         <Banner
           tone="warning"

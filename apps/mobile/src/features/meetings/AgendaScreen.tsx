@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { EmptyState, QueryView, Screen } from "../../ui";
+import { StyleSheet } from "react-native";
+import { Column, EmptyState, QueryView, Screen } from "../../ui";
 import { MeetingList } from "./MeetingList";
 import { useAgenda } from "./queries";
 
@@ -9,7 +10,9 @@ export function AgendaScreen(): ReactElement {
       <QueryView query={useAgenda()}>
         {(meetings) =>
           meetings.length > 0 ? (
-            <MeetingList meetings={meetings} showCompany />
+            <Column style={styles.list}>
+              <MeetingList meetings={meetings} showCompany />
+            </Column>
           ) : (
             <EmptyState
               icon="calendar-days"
@@ -21,3 +24,5 @@ export function AgendaScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

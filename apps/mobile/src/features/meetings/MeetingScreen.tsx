@@ -41,6 +41,7 @@ function Standing({ meeting, cardId }: { meeting: Meeting; cardId: string }): Re
 }
 
 function PersonRow({ meeting, cardId }: { meeting: Meeting; cardId: string }): ReactElement {
+  const navigation = useAppNavigation();
   const { displayName, title, photoUrl } = useCard(meeting.companyId, cardId);
   return (
     <ListRow
@@ -49,6 +50,7 @@ function PersonRow({ meeting, cardId }: { meeting: Meeting; cardId: string }): R
       tag={cardId === meeting.hostCardId ? <Capsule label="Host" tone="info" /> : null}
       leading={<Avatar name={displayName} url={photoUrl} size={40} />}
       trailing={<Standing meeting={meeting} cardId={cardId} />}
+      onPress={() => navigation.navigate("Member", { companyId: meeting.companyId, cardId })}
     />
   );
 }
@@ -59,10 +61,7 @@ function Entrance({ meeting }: { meeting: Meeting }): ReactElement {
   const window = useJoinWindow(meeting);
   if (window === "cancelled") return <Banner tone="warning" message="This meeting was cancelled." />;
   if (window === "ended") return <Banner tone="neutral" message="This meeting has ended." />;
-  if (window === "early")
-    return (
-      <Banner icon="clock" message={`The room opens at ${formatTime(opensAt(meeting))}, shortly before the start.`} />
-    );
+  if (window === "early") return <Banner icon="clock" message={`The room opens at ${formatTime(opensAt(meeting))}.`} />;
   return <Button kind="success" icon="video" label="Join meeting" disabled={!online} onPress={() => join(meeting)} />;
 }
 
