@@ -13,7 +13,14 @@ async function hashSources(): Promise<string> {
   const paths = [
     "bun.lock",
     ...configs.map((name) => join("apps/mobile", name)),
-    ...["apps/mobile/src", "apps/mobile/assets", "apps/mobile/public", "packages/client/src", "packages/contracts/src"]
+    ...[
+      "patches",
+      "apps/mobile/src",
+      "apps/mobile/assets",
+      "apps/mobile/public",
+      "packages/client/src",
+      "packages/contracts/src",
+    ]
       .flatMap((folder) => listFiles(root, `${folder}/**`))
       .filter((path) => !/\.test\.tsx?$/.test(path)),
   ];
