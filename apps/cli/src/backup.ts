@@ -48,7 +48,8 @@ async function copyStored(from: Storage, to: Storage, done: Set<string> = new Se
 
 async function copyKeysAndMail(from: string, to: string): Promise<void> {
   for (const name of readdirSync(from).filter((each) => each.endsWith(".key") || each === "mail")) {
-    await cp(join(from, name), join(to, name), { recursive: true });
+    // A mail that is still being written is renamed in a moment.
+    await cp(join(from, name), join(to, name), { recursive: true, filter: (path) => !path.endsWith(".part") });
   }
 }
 

@@ -1,5 +1,7 @@
 const MEBIBYTE = 1024 * 1024;
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 /** Lengths count what a person sees as one character. */
 export const limits = {
   passwordMin: 8,

@@ -1,4 +1,5 @@
 import type { Attachment, Upload, UploadInput } from "@partners/contracts/attachments";
+import { DAY_MS } from "@partners/contracts/limits";
 import { and, eq, isNull, lt, sql } from "drizzle-orm";
 import { only } from "../db/columns";
 import { transact } from "../db/work";
@@ -16,7 +17,6 @@ import { attachmentView } from "./views";
 const uploadStarts: RateRule = { name: "upload", points: 600, seconds: 10 * 60 };
 const THUMBNAIL_SIDE = 640;
 const THUMBNAIL_SOURCE_BYTES = 25 * 2 ** 20;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export async function startUpload(parts: Parts, userId: string, input: UploadInput): Promise<Upload> {
   const card = await ownCard(parts, userId, input.companyId);

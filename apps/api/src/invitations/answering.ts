@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from "@partners/contracts/common";
 import type { Invitation } from "@partners/contracts/invitations";
+import { DAY_MS } from "@partners/contracts/limits";
 import { and, eq, or, sql } from "drizzle-orm";
 import { cards } from "../cards/schema";
 import { only } from "../db/columns";
@@ -13,7 +14,7 @@ import type { Parts } from "../parts";
 import { findReceived, olderThan, pageKey, receivedOffer } from "./access";
 import { grant, standingAfter } from "./admission";
 import { announce } from "./changes";
-import { awaitsCard, closedRefusal, DAY_MS, isOpen, stageOf } from "./lifetime";
+import { awaitsCard, closedRefusal, isOpen, stageOf } from "./lifetime";
 import { invitations, redemptions, type InvitationRow } from "./schema";
 import { partnerView, type ReceivedOffer } from "./views";
 

@@ -1,10 +1,10 @@
 import { CODE_ALPHABET, CODE_LENGTH } from "@partners/contracts/invitations";
+import { DAY_MS } from "@partners/contracts/limits";
 import { and, eq, gt, isNull, or, sql, type SQL } from "drizzle-orm";
 import { customAlphabet } from "nanoid";
 import { conflict, invalid, type Refusal } from "../http/refusal";
 import { invitations, type InvitationRow } from "./schema";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 const LIFETIME_MS = 14 * DAY_MS;
 const REMINDER_LEAD_MS = 3 * DAY_MS;
 

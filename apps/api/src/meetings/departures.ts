@@ -2,8 +2,8 @@ import { and, eq, inArray, isNotNull } from "drizzle-orm";
 import { isAnyOf } from "../db/columns";
 import type { Work } from "../db/work";
 import { lockMeetings } from "./access";
+import { cancelAll } from "./cancelling";
 import { changeMeeting } from "./change";
-import { cancelAll } from "./scheduling";
 import { attendees, meetings } from "./schema";
 import { freeSeats } from "./seating";
 

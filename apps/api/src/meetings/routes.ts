@@ -5,8 +5,9 @@ import * as z from "zod";
 import { asPerson } from "../accounts/guard";
 import { answers, answersFile, IdParam, jsonBody, optionalJsonBody, router } from "../http/router";
 import { calendarFile } from "./calendar";
+import { cancelMeeting } from "./cancelling";
 import { getMeeting, listMeetings } from "./listing";
-import { answerMeeting, cancelMeeting, createMeeting, editMeeting } from "./scheduling";
+import { answerMeeting, createMeeting, editMeeting } from "./scheduling";
 
 const tags = ["Meetings"];
 const calendarHeaders = {

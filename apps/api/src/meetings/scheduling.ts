@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { forcedEndOf, isOver, meetingLimits } from "@partners/contracts/meeting-rules";
 import type { Answer, Meeting, MeetingChange, MeetingInput } from "@partners/contracts/meetings";
-import { and, eq, gte, isNotNull, or } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { only } from "../db/columns";
 import { transact, type Work } from "../db/work";
 import { forbidden, invalid } from "../http/refusal";
@@ -9,7 +9,7 @@ import { lockMemberships, ownTeam, requireInTeam } from "../memberships/access";
 import type { Parts } from "../parts";
 import { newId } from "../secrets";
 import { teamMembers } from "../teams/schema";
-import { lockMeetings, lockOwnMeeting, ownMeeting, requireHost } from "./access";
+import { lockOwnMeeting, ownMeeting, requireHost } from "./access";
 import { announceMeeting, changeMeeting } from "./change";
 import { invite, inviteesOf, uninvite } from "./invitees";
 import { mailMeetings } from "./mail";
@@ -126,49 +126,6 @@ export async function editMeeting(
       await mailMeetings(work, "uninvited", [edited], [...dropped]);
       if (isRevised) await mailMeetings(work, "changed", [edited], [...invitees.intersection(former)]);
     }
-    return viewMeeting(work, meetingId);
-  });
-}
-
-/** The rows must be locked. Each invitee gets one mail, about those of them that they were invited to. */
-export async function cancelAll(work: Work, rows: readonly MeetingRow[]): Promise<void> {
-  const cancel = (draft: MeetingRow): void =>
-    void Object.assign(draft, { state: "cancelled", edition: draft.edition + 1 });
-  const byInvitee = new Map<string, MeetingRow[]>();
-  for (const row of rows.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime())) {
-    const cancelled = await changeMeeting(work, row, cancel);
-    if (row.state !== "scheduled") continue;
-    for (const cardId of await inviteesOf(work, row))
-      byInvitee.set(cardId, [...(byInvitee.get(cardId) ?? []), cancelled]);
-  }
-  for (const group of Map.groupBy(byInvitee, ([, theirs]) => theirs.map(({ id }) => id).join()).values()) {
-    const [, theirs] = only(group);
-    await mailMeetings(
-      work,
-      "cancelled",
-      theirs,
-      group.map(([cardId]) => cardId),
-    );
-  }
-}
-
-export function cancelMeeting(
-  parts: Parts,
-  userId: string,
-  meetingId: string,
-  scope: "one" | "rest",
-): Promise<Meeting> {
-  return transact(parts, async (work) => {
-    const attendance = await ownMeeting(work, userId, meetingId);
-    requireHost(attendance, "cancel a meeting");
-    const { seriesId, startAt, state } = attendance.meeting;
-    if (state === "ended") throw overRefusal(state);
-    const later =
-      scope === "rest" && seriesId ? and(eq(meetings.seriesId, seriesId), gte(meetings.startAt, startAt)) : undefined;
-    await cancelAll(
-      work,
-      await lockMeetings(work, and(isNotNull(meetings.dueAt), or(eq(meetings.id, meetingId), later))),
-    );
     return viewMeeting(work, meetingId);
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { cards, type CardRow } from "../cards/schema";
 import type { Work } from "../db/work";
 import { conflict, forbidden, found } from "../http/refusal";
@@ -6,11 +6,14 @@ import type { Parts } from "../parts";
 import { teamMembers } from "../teams/schema";
 import { replies, topicReads, topics, type ReplyRow, type TopicRow } from "./schema";
 
-/** Of a topic joined to a place in its team. What happened before one joined the team is not news. */
-export const isUnread = sql<boolean>`(${topics.lastActivityAt} >= ${teamMembers.joinedAt} and not ${topics.deleted}
-  and not exists (
+/**
+ * Of a topic joined to the card's place in its team. What happened before one joined the team is not news.
+ * Given the card from outside that join, the planner can fetch its read marks once for all topics.
+ */
+export const isUnreadBy = (cardId: SQLWrapper | string): SQL<boolean> =>
+  sql`(${topics.lastActivityAt} >= ${teamMembers.joinedAt} and not ${topics.deleted} and not exists (
     select from ${topicReads} seen
-    where seen.card_id = ${teamMembers.cardId} and seen.topic_id = ${topics.id} and seen.seq >= ${topics.seq}))`;
+    where seen.card_id = ${cardId} and seen.topic_id = ${topics.id} and seen.seq >= ${topics.seq}))`;
 
 export interface TopicAccess {
   topic: TopicRow;
@@ -24,7 +27,7 @@ const cardAtTopic = (userId: string): SQL =>
 
 const topicsOf = ({ db }: Parts, userId: string, matching: SQL) =>
   db
-    .select({ topic: topics, card: cards, unread: isUnread })
+    .select({ topic: topics, card: cards, unread: isUnreadBy(cards.id) })
     .from(topics)
     .innerJoin(teamMembers, and(eq(teamMembers.teamId, topics.teamId), eq(teamMembers.cardId, cardAtTopic(userId))))
     .innerJoin(cards, eq(cards.id, teamMembers.cardId))

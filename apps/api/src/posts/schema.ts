@@ -25,7 +25,8 @@ export const topics = pgTable(
     lastActivityAt: moment().notNull(),
   },
   (table) => [
-    index().on(table.teamId, table.lastActivityAt, table.id),
+    // The last two let unread topics be counted from the index alone.
+    index("topics_by_activity").on(table.teamId, table.lastActivityAt, table.id, table.seq, table.deleted),
     unique("topics_once").on(table.teamId, table.authorCardId, table.clientId),
   ],
 );

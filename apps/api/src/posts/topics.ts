@@ -10,7 +10,7 @@ import { ownCard, ownTeam } from "../memberships/access";
 import { peopleInTeams } from "../memberships/audience";
 import type { Parts } from "../parts";
 import { teamMembers } from "../teams/schema";
-import { isUnread, lockedTopic, readableTopic, requireAuthor, requireStanding } from "./access";
+import { isUnreadBy, lockedTopic, readableTopic, requireAuthor, requireStanding } from "./access";
 import { topics, type TopicRow } from "./schema";
 import { recordRead } from "./unread";
 import { topicView } from "./views";
@@ -38,7 +38,7 @@ export async function listTopics(
     where ${and(eq(teamMembers.cardId, card.id), query.teamId ? eq(teamMembers.teamId, query.teamId) : undefined)}
     order by newest.last_activity_at desc, newest.id desc limit ${query.limit + 1})`;
   const rows = await parts.db
-    .select({ topic: topics, unread: isUnread })
+    .select({ topic: topics, unread: isUnreadBy(card.id) })
     .from(topics)
     .innerJoin(teamMembers, and(eq(teamMembers.teamId, topics.teamId), eq(teamMembers.cardId, card.id)))
     .where(sql`${topics.id} = any(${pageIds})`)

@@ -2,12 +2,12 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { transact, type Work } from "../db/work";
 import type { Parts } from "../parts";
 import { teamMembers } from "../teams/schema";
-import { isUnread, readableTopic } from "./access";
+import { isUnreadBy, readableTopic } from "./access";
 import { topicReads, topics } from "./schema";
 
 export const unreadTopicsOf = (cardId: SQLWrapper): SQL<number> => sql`(
   select count(*)::int from ${teamMembers} join ${topics} on ${topics.teamId} = ${teamMembers.teamId}
-  where ${teamMembers.cardId} = ${cardId} and ${isUnread})`;
+  where ${teamMembers.cardId} = ${cardId} and ${isUnreadBy(cardId)})`;
 
 export const lastPostFor = (cardId: SQLWrapper): SQL => sql`(
   select max((select max(${topics.lastActivityAt}) from ${topics} where ${topics.teamId} = ${teamMembers.teamId}))

@@ -4,10 +4,9 @@ import { pageOf, TimestampInput } from "@partners/contracts/common";
 import { HostInvitation } from "@partners/contracts/host-invitations";
 import { PARTY_KINDS } from "@partners/contracts/hosts";
 import { InvitationCode } from "@partners/contracts/invitations";
+import { DAY_MS } from "@partners/contracts/limits";
 import { Team, teamNameKey } from "@partners/contracts/teams";
 import { InvalidArgumentError, Option } from "commander";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
 
