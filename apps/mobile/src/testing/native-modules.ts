@@ -19,3 +19,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(64),
   };
 });
+
+// Node has these and Hermes does not, so that code which used them would pass here and throw on a phone.
+Reflect.deleteProperty(Array.prototype, "toSorted");
+for (const name of ["Segmenter", "RelativeTimeFormat", "ListFormat", "PluralRules", "DisplayNames", "Locale"])
+  Reflect.deleteProperty(Intl, name);
