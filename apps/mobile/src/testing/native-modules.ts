@@ -20,7 +20,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// Node has these and Hermes does not, so that code which used them would pass here and throw on a phone.
+// Hermes lacks these, so code that uses them must fail here as it would on a phone.
 Reflect.deleteProperty(Array.prototype, "toSorted");
 for (const name of ["Segmenter", "RelativeTimeFormat", "ListFormat", "PluralRules", "DisplayNames", "Locale"])
   Reflect.deleteProperty(Intl, name);
