@@ -194,6 +194,8 @@ test("a long chat opens at its end, pages back without a jump, and follows new m
   await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(3);
 
   await say(socket, channel, "While away");
+  await expect(button(page, "1 new message")).toBeVisible();
+  expect(Math.abs((await top()) - before)).toBeLessThan(3);
   await button(page, "1 new message").click();
   await expect(row(page, "While away")).toBeInViewport();
   await socket.close();

@@ -27,6 +27,7 @@ export function HomeTabs(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 56 + bottom },

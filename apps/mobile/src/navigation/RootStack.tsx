@@ -5,6 +5,7 @@ import { CompanyGate } from "../features/companies/CompanyGate";
 import { SignInScreen } from "../features/sign-in/SignInScreen";
 import { WorkspaceScreen } from "../features/workspace/WorkspaceScreen";
 import { workspaceScreens } from "../features/workspace/WorkspaceTabs";
+import { orientationOf } from "../platform/orientation";
 import { homeScreens, HomeTabs } from "./HomeTabs";
 import { isOpenTo } from "./links";
 import { featureRoutes } from "./routes";
@@ -38,7 +39,7 @@ export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
     return () => clearTimeout(timer);
   }, [signedIn]);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={({ route }) => ({ headerShown: false, orientation: orientationOf(route.name) })}>
       {signedIn ? (
         <Stack.Screen name="Home" component={HomeTabs} />
       ) : (

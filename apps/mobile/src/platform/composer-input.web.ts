@@ -13,3 +13,5 @@ export const composerInput: typeof native.composerInput = (send) => ({
     send();
   },
 });
+
+export const keepsFocus: typeof native.keepsFocus = { onMouseDown: (event: MouseEvent) => event.preventDefault() };

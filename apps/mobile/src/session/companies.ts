@@ -1,6 +1,7 @@
 import { allPages } from "@partners/client/http";
 import { Company } from "@partners/contracts/companies";
 import { QueryObserver, queryOptions } from "@tanstack/react-query";
+import { orderBy } from "es-toolkit/array";
 import * as z from "zod";
 import { accountKey, companyKey, refetch } from "./queries";
 import { perSession, type Session } from "./session";
@@ -36,7 +37,7 @@ export const companiesQuery = (session: Session) =>
       const companies = await allPages((query) => session.api.companies.$get({ query }), Company);
       // An answer that was overtaken must not purge a company that has been joined since.
       if (!signal.aborted) await reconcile(session, companies);
-      return companies.sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
+      return orderBy(companies, ["lastActivityAt"], ["desc"]);
     },
   });
 

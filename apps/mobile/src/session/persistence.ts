@@ -115,7 +115,7 @@ export function persistCache(queryClient: QueryClient, storage: DeviceStorage): 
     save,
     async start(signal) {
       await persistQueryClientRestore({ queryClient, persister }).catch(console.warn);
-      const saveSoon = throttle(() => void save(), SAVE_EVERY_MS, { signal });
+      const saveSoon = throttle(() => void save(), SAVE_EVERY_MS, { signal, edges: ["trailing"] });
       const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
         if (event.type === "removed" || (event.type === "updated" && event.action.type !== "fetch")) saveSoon();
       });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { type Colors, useColors } from "../theme";
 import { glyphs } from "./glyphs";
 
@@ -11,13 +11,14 @@ interface Props {
   color?: keyof Colors;
   /** Without one, screen readers skip the icon. */
   label?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Icon({ name, size = 20, color = "muted", label }: Props): ReactElement {
+export function Icon({ name, size = 20, color = "muted", label, style }: Props): ReactElement {
   const Glyph = glyphs[name];
   const colors = useColors();
   return (
-    <View {...(label ? { accessible: true, role: "img", "aria-label": label } : { "aria-hidden": true })}>
+    <View style={style} {...(label ? { accessible: true, role: "img", "aria-label": label } : { "aria-hidden": true })}>
       <Glyph size={size} color={colors[color]} />
     </View>
   );

@@ -3,10 +3,12 @@ import type { ComponentProps, ReactElement } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Text } from "./Text";
 
+const MAY_HOLD_ADDRESS = /[.:]\S/;
 const OPENABLE = /^(https?|mailto):/i;
 
 /** Plain text whose web and mail addresses can be tapped. */
 export function LinkedText({ text, ...props }: { text: string } & ComponentProps<typeof Text>): ReactElement {
+  if (!MAY_HOLD_ADDRESS.test(text)) return <Text {...props}>{text}</Text>;
   return (
     <Text {...props}>
       {tokenize(text).map((token) => {

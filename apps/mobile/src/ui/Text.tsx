@@ -1,7 +1,8 @@
+import { mapValues } from "es-toolkit/object";
 import type { ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
 import { textScale } from "../platform/text-scale";
-import { type Colors, typeScale, useColors } from "../theme";
+import { type Colors, themedStyles, typeScale } from "../theme";
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -18,7 +19,7 @@ function capped(variant: keyof typeof typeScale, most?: number | null): TextStyl
 }
 
 export function Text({ variant = "body", color = "text", bold, center, style, ...props }: Props): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   // Titles are large already, so they grow less.
   const most = props.maxFontSizeMultiplier ?? (variant === "title" || variant === "display" ? 1.5 : undefined);
   return (
@@ -27,7 +28,7 @@ export function Text({ variant = "body", color = "text", bold, center, style, ..
       maxFontSizeMultiplier={most}
       style={[
         styles[variant],
-        { color: colors[color] },
+        inks[color],
         props.numberOfLines !== undefined && styles.label,
         bold && styles.bold,
         center && styles.center,
@@ -37,6 +38,8 @@ export function Text({ variant = "body", color = "text", bold, center, style, ..
     />
   );
 }
+
+const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,3 +1,5 @@
+export { List } from "../platform/List";
+export type { ListHandle } from "../platform/list-props";
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
 export { Button } from "./Button";

@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { countries } from "countries-list";
 import { type CountryCode, getCountries, getCountryCallingCode } from "libphonenumber-js/min";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { size, space, themedStyles } from "../../theme";
-import { EmptyState, Icon, ListRow, matches, SearchField, Sheet, Text, Touchable } from "../../ui";
+import { EmptyState, Icon, List, ListRow, matches, SearchField, Sheet, Text, Touchable } from "../../ui";
 
 const describe = (code: CountryCode) => ({
   code,
@@ -57,11 +56,9 @@ function CountryList({ value, onChange }: Props): ReactElement {
       <View style={styles.search}>
         <SearchField label="Search countries" value={search} onChangeText={setSearch} />
       </View>
-      <FlashList
+      <List
         data={all.filter(({ name, prefix }) => matches(search, name, prefix))}
         keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon="search" message="No country matches." />}
         renderItem={({ item }) => (
           <ListRow

@@ -1,11 +1,10 @@
 import type { Company } from "@partners/contracts/companies";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompanies } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Button, Column, EmptyState, QueryView, Row, Screen, Text } from "../../ui";
+import { Avatar, Button, Column, EmptyState, List, QueryView, Row, Screen, Text } from "../../ui";
 import { CardView } from "./CardView";
 import { TeamLabels } from "./TeamLabels";
 
@@ -16,7 +15,7 @@ export function MyCardsScreen(): ReactElement {
       <QueryView query={useCompanies()}>
         {(companies) =>
           companies.length > 0 ? (
-            <FlashList
+            <List
               data={[...companies].sort((a, b) => a.name.localeCompare(b.name))}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <CompanyCard company={item} />}

@@ -1,7 +1,7 @@
 import type { Channel, Message } from "@partners/contracts/chats";
-import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactElement, useState, useSyncExternalStore } from "react";
+import { orderBy } from "es-toolkit/array";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession, useTeamFilter } from "../../session";
@@ -12,6 +12,7 @@ import {
   FLOATING_CLEARANCE,
   FloatingButton,
   formatRecent,
+  List,
   ListRow,
   QueryView,
   Stack,
@@ -21,7 +22,7 @@ import { useCard } from "../cards/use-card";
 import { channelsQuery, snippetOf } from "./channels";
 import { ChatAvatar } from "./ChatAvatar";
 import { NewChatSheet } from "./NewChatSheet";
-import { outboxOf } from "./outbox";
+import { useOutbox } from "./outbox";
 import { useChatFace } from "./useChatFace";
 
 function Snippet({ channel, message }: { channel: Channel; message: Message }): ReactElement {
@@ -41,9 +42,8 @@ function ChannelRow({ channel }: { channel: Channel }): ReactElement {
   const navigation = useAppNavigation();
   const { teams } = useCompany();
   const face = useChatFace(channel);
-  const outbox = outboxOf(useSession());
-  const refused = useSyncExternalStore(outbox.subscribe, () =>
-    outbox.getSnapshot().some((message) => message.channelId === channelId && message.failure !== undefined),
+  const refused = useOutbox((queued) =>
+    queued.some((message) => message.channelId === channelId && message.failure !== undefined),
   );
   const sharedTeam = !channel.teamId && teams.length > 1 && teams.find((team) => channel.teamIds.includes(team.id));
   const label = channel.readOnly ? "Read-only" : sharedTeam && sharedTeam.name;
@@ -74,23 +74,21 @@ export function ChatsTab({ companyId }: { companyId: string }): ReactElement {
   const channels = useQuery(channelsQuery(session, companyId));
   const [teamId] = useTeamFilter();
   const [choosing, setChoosing] = useState(false);
-  const outbox = outboxOf(session);
-  const queued = useSyncExternalStore(outbox.subscribe, outbox.getSnapshot);
   // Opening a direct chat shows the other person nothing until something is said in it.
-  const isListed = (channel: Channel): boolean =>
-    (!teamId || channel.teamIds.includes(teamId)) &&
-    (channel.kind === "team" ||
-      channel.lastMessage !== null ||
-      queued.some(({ channelId }) => channelId === channel.id));
+  const unused = channels.data?.filter(({ kind, lastMessage }) => kind === "direct" && !lastMessage) ?? [];
+  const hiddenIds = useOutbox((queued) =>
+    unused.flatMap(({ id }) => (queued.some(({ channelId }) => channelId === id) ? [] : id)).join(),
+  );
+  const isListed = ({ id, teamIds }: Channel): boolean =>
+    (!teamId || teamIds.includes(teamId)) && !hiddenIds.includes(id);
   return (
     <View style={styles.fill}>
       <QueryView query={channels}>
         {(all) => (
-          <FlashList
-            data={all.filter(isListed).sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt))}
+          <List
+            data={orderBy(all.filter(isListed), ["lastActivityAt"], ["desc"])}
             keyExtractor={(channel) => channel.id}
             renderItem={({ item }) => <ChannelRow channel={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListEmptyComponent={
               <EmptyState icon="message-circle" message="Chats appear here once the company adds you to a team." />

@@ -2,7 +2,7 @@ import type { Channel } from "@partners/contracts/chats";
 import { limits } from "@partners/contracts/limits";
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useRef } from "react";
 import { useCompany, useOnline, useSession } from "../../session";
 import { Banner, EmptyState, IconButton, Loading, QueryView, Screen } from "../../ui";
 import { Composer } from "../composer/Composer";
@@ -13,7 +13,7 @@ import { ChatAvatar } from "./ChatAvatar";
 import { entriesOf } from "./entries";
 import { type ChatPlace, forgetOlder, historyQuery, messagesOf } from "./history";
 import { MessageList } from "./MessageList";
-import { outboxOf } from "./outbox";
+import { outboxOf, useOutbox } from "./outbox";
 import { StatusLine, TYPING_EVERY_MS } from "./StatusLine";
 import { useChatFace } from "./useChatFace";
 
@@ -60,25 +60,26 @@ function ChatComposer({ channel, audience }: { channel: Channel; audience: strin
 function Messages({ channel, name }: { channel: Channel; name: string }): ReactElement {
   const { id: channelId, companyId } = channel;
   const session = useSession();
-  const history = useQuery(historyQuery(session, { companyId, channelId }));
-  useQuery({ ...readMarksQuery(session, companyId, channelId), notifyOnChangeProps: [] });
+  // What the device has is drawn before the server is asked.
+  const subscribed = useDeferredValue(true, false);
+  const history = useQuery({ ...historyQuery(session, { companyId, channelId }), subscribed });
+  const marks = useQuery({ ...readMarksQuery(session, companyId, channelId), subscribed }).data;
   useEffect(() => () => forgetOlder(session, { companyId, channelId }), [session, companyId, channelId]);
-  const outbox = outboxOf(session);
-  const queued = useSyncExternalStore(outbox.subscribe, outbox.getSnapshot);
+  const queued = useOutbox((all) => all);
   const entries = entriesOf(
     messagesOf(history.data),
     queued.filter((message) => message.channelId === channelId),
   );
   return (
     <>
-      {entries.length > 0 && !history.isLoading ? (
-        <MessageList channel={channel} entries={entries} />
+      {entries.length > 0 && !history.isPending ? (
+        <MessageList channel={channel} entries={entries} marks={marks} />
       ) : (
         <QueryView query={history} missing={GONE}>
           {() => <EmptyState icon="message-circle" message={`No messages yet. Say hello to ${name}.`} />}
         </QueryView>
       )}
-      <StatusLine channel={channel} last={entries.at(-1)} />
+      <StatusLine channel={channel} last={entries.at(-1)} marks={marks} />
     </>
   );
 }

@@ -1,38 +1,27 @@
 import type { QueuedMessage } from "@partners/client/outbox";
-import { memo, type ReactElement, useState } from "react";
+import { memo, type ReactElement, startTransition, useState } from "react";
 import { Pressable, View } from "react-native";
 import { useSession } from "../../session";
 import { size, space, themedStyles } from "../../theme";
-import { Avatar, Button, formatDay, formatTime, Icon, IconButton, Row, Text } from "../../ui";
+import { Button, Icon, IconButton, Row, Text } from "../../ui";
 import { LinkedText } from "../../ui/LinkedText";
 import { AttachmentList } from "../attachments/AttachmentList";
 import { PendingFiles } from "../attachments/PendingFiles";
-import { useCard } from "../cards/use-card";
 import { type Entry, isQueued, type Lead } from "./entries";
+import { DayDivider, GUTTER, Heading } from "./MessageLead";
 import { outboxOf } from "./outbox";
-import { useReaderCount } from "./receipts";
 import { useMessageActions } from "./useMessageActions";
 
-const AVATAR = 36;
+export const ONE_LINE_HEIGHTS: Record<Lead, number> = { none: 27, heading: 53, day: 89 };
 
-function DayDivider({ at }: { at: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Row gap="md" style={styles.day}>
-      <View style={styles.rule} />
-      <Text variant="meta" bold color="muted">
-        {formatDay(at)}
-      </Text>
-      <View style={styles.rule} />
-    </Row>
-  );
-}
+const ACTIONS = [{ name: "longpress", label: "Message actions" }];
 
-function Delivery({ entry }: { entry: Entry }): ReactElement | null {
-  const readers = useReaderCount(entry);
-  if (isQueued(entry)) return entry.failure ? null : <Icon name="clock" size={14} label="Sending" />;
-  if (readers > 0) return <Icon name="check-check" size={14} color="accentText" label={`Read by ${readers}`} />;
-  return <Icon name="check" size={14} label="Sent" />;
+function Delivery({ entry, readers }: { entry: Entry; readers: number }): ReactElement | null {
+  const { delivery } = useStyles();
+  const mark = { size: 14, style: delivery };
+  if (isQueued(entry)) return entry.failure ? null : <Icon {...mark} name="clock" label="Sending" />;
+  if (readers > 0) return <Icon {...mark} name="check-check" color="accentText" label={`Read by ${readers}`} />;
+  return <Icon {...mark} name="check" label="Sent" />;
 }
 
 function Unsent({ message }: { message: QueuedMessage }): ReactElement {
@@ -56,99 +45,65 @@ function Unsent({ message }: { message: QueuedMessage }): ReactElement {
 interface Props {
   entry: Entry;
   lead: Lead;
-  own: boolean;
+  /** How many have read it. Only one's own messages have this. */
+  readers: number | undefined;
 }
 
-export const MessageRow = memo(function MessageRow({ entry, lead, own }: Props): ReactElement {
+/** A screen holds dozens, so a plain line is two elements, and the rest exists only where it shows. */
+export const MessageRow = memo(function MessageRow({ entry, lead, readers }: Props): ReactElement {
   const styles = useStyles();
-  const sender = useCard(entry.companyId, entry.senderCardId);
-  const offerActions = useMessageActions(entry, own);
   const [pointedAt, setPointedAt] = useState(false);
   const queued = isQueued(entry);
   const deleted = !queued && entry.state === "deleted";
+  const own = readers !== undefined;
+  const offerActions = useMessageActions(entry, own);
   const showActions = !deleted && (own || entry.text) ? offerActions : undefined;
-  const headed = lead !== "none";
+  // The button must outlast the blur by which the focus moves to it.
+  const focus = { onFocus: () => setPointedAt(true), onBlur: () => startTransition(() => setPointedAt(false)) };
   return (
-    <View
-      testID="message"
-      onPointerEnter={({ nativeEvent }) => setPointedAt(nativeEvent.pointerType === "mouse")}
-      onPointerLeave={() => setPointedAt(false)}
-    >
+    <>
       {lead === "day" ? <DayDivider at={entry.sentAt} /> : null}
       <Pressable
+        {...focus}
+        testID="message"
         accessible={false}
-        tabIndex={-1}
         onLongPress={showActions}
-        style={({ pressed }) => [
-          styles.row,
-          headed && styles.headed,
-          showActions && (pressed || pointedAt) && styles.lit,
-        ]}
+        onPointerEnter={({ nativeEvent }) => setPointedAt(nativeEvent.pointerType === "mouse")}
+        onPointerLeave={() => setPointedAt(false)}
+        style={({ pressed }) => [styles.row, showActions && (pressed || pointedAt) && styles.lit]}
       >
-        <View style={styles.gutter}>
-          {headed ? <Avatar name={sender.displayName} url={sender.photoUrl} size={AVATAR} /> : null}
-        </View>
-        <View style={styles.content}>
-          {headed ? (
-            <Row style={styles.heading}>
-              <Text bold numberOfLines={1} color={sender.former ? "muted" : "text"} style={styles.name}>
-                {sender.displayName || " "}
-              </Text>
-              {sender.title ? (
-                <Text variant="meta" color="muted" numberOfLines={1} style={styles.shrink}>
-                  {sender.title}
-                </Text>
-              ) : null}
-              <Text variant="meta" color="muted" style={styles.time}>
-                {formatTime(entry.sentAt)}
-              </Text>
-            </Row>
-          ) : null}
-          {deleted ? (
-            <Text color="muted" style={styles.deleted}>
-              Message deleted
-            </Text>
-          ) : null}
-          {entry.text ? (
-            <LinkedText
-              text={entry.text}
-              color={queued ? "muted" : "text"}
-              accessibilityActions={[{ name: "longpress", label: "Message actions" }]}
-              onAccessibilityAction={showActions}
-            />
-          ) : null}
-          {queued ? <Unsent message={entry} /> : <AttachmentList attachments={entry.attachments} />}
-        </View>
-        <View style={styles.delivery}>{own && !deleted ? <Delivery entry={entry} /> : null}</View>
-        {showActions ? (
-          <View
-            onFocus={() => setPointedAt(true)}
-            onBlur={() => setPointedAt(false)}
-            style={[styles.more, !pointedAt && styles.unseen]}
-          >
+        {lead === "none" ? null : <Heading entry={entry} />}
+        {deleted ? (
+          <Text color="muted" style={styles.deleted}>
+            Message deleted
+          </Text>
+        ) : null}
+        {entry.text ? (
+          <LinkedText
+            text={entry.text}
+            color={queued ? "muted" : "text"}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={showActions}
+          />
+        ) : null}
+        {queued ? <Unsent message={entry} /> : <AttachmentList attachments={entry.attachments} />}
+        {own && !deleted ? <Delivery entry={entry} readers={readers} /> : null}
+        {showActions && pointedAt ? (
+          <View {...focus} style={styles.more}>
             <IconButton icon="ellipsis" label="Message actions" diameter={28} onPress={showActions} />
           </View>
         ) : null}
       </Pressable>
-    </View>
+    </>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  day: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
-  rule: { flex: 1, height: 1, backgroundColor: colors.border },
-  row: { flexDirection: "row", paddingLeft: space.lg, paddingRight: space.md, paddingVertical: 3, cursor: "auto" },
-  headed: { paddingTop: space.sm },
+  row: { paddingLeft: space.lg + GUTTER, paddingRight: space.md + space.xl, paddingVertical: 3, cursor: "auto" },
   lit: { backgroundColor: colors.field },
-  gutter: { width: AVATAR + 10, paddingTop: 2 },
-  content: { flex: 1 },
-  heading: { alignItems: "baseline" },
-  name: { maxWidth: "65%" },
   shrink: { flexShrink: 1 },
-  time: { flexShrink: 0 },
   deleted: { fontStyle: "italic" },
-  delivery: { width: space.xl, alignItems: "flex-end", justifyContent: "flex-end", paddingBottom: 3 },
-  unseen: { opacity: 0, pointerEvents: "none" },
+  delivery: { position: "absolute", right: space.md, bottom: 6 },
   more: {
     position: "absolute",
     top: 0,

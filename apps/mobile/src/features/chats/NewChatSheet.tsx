@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCompany } from "../../session";
 import { space } from "../../theme";
-import { Avatar, EmptyState, ListRow, matches, QueryView, SearchField, Sheet } from "../../ui";
+import { Avatar, EmptyState, List, ListRow, matches, QueryView, SearchField, Sheet } from "../../ui";
 import { useMembers } from "../members/queries";
 import { useOpenDirectChat } from "./useOpenDirectChat";
 
@@ -19,11 +18,9 @@ function People({ onChoose }: { onChoose: (cardId: string) => void }): ReactElem
       </View>
       <QueryView query={members}>
         {(all) => (
-          <FlashList
+          <List
             data={all.filter((member) => member.id !== card.id && matches(typed, member.displayName, member.title))}
             keyExtractor={(member) => member.id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={<EmptyState icon="users" message={nobody} />}
             renderItem={({ item }) => (
               <ListRow

@@ -1,12 +1,11 @@
-import type { Channel } from "@partners/contracts/chats";
+import type { Channel, ReadMark } from "@partners/contracts/chats";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useCompany, useSession } from "../../session";
 import { space } from "../../theme";
 import { Row, Text } from "../../ui";
 import { useCard } from "../cards/use-card";
-import { type Entry, isQueued } from "./entries";
-import { useReaderCount } from "./receipts";
+import { type Entry, isQueued, readersOf } from "./entries";
 
 /** A typist repeats the signal this often, and is shown for a little longer. */
 export const TYPING_EVERY_MS = 3000;
@@ -44,16 +43,21 @@ function Typist({ companyId, cardId, others }: { companyId: string; cardId: stri
   return others > 0 ? `${displayName} and ${others} more are typing…` : `${displayName} is typing…`;
 }
 
-function Receipt({ entry, direct }: { entry: Entry; direct: boolean }): string {
-  const readers = useReaderCount(entry);
+function receiptOf(entry: Entry, readers: number, direct: boolean): string {
   if (isQueued(entry)) return entry.failure ? "" : "Sending";
   if (entry.state === "deleted") return "";
   if (readers === 0) return "Sent";
   return direct ? "Read" : `Read by ${readers}`;
 }
 
+interface Props {
+  channel: Channel;
+  last: Entry | undefined;
+  marks: ReadMark[] | undefined;
+}
+
 /** Who is typing, and what became of one's own last message. It keeps its height, and so moves nothing. */
-export function StatusLine({ channel, last }: { channel: Channel; last?: Entry }): ReactElement {
+export function StatusLine({ channel, last, marks }: Props): ReactElement {
   const { card } = useCompany();
   const [typist, ...others] = useTypists(channel.id);
   return (
@@ -62,7 +66,7 @@ export function StatusLine({ channel, last }: { channel: Channel; last?: Entry }
         {typist ? <Typist companyId={channel.companyId} cardId={typist} others={others.length} /> : " "}
       </Text>
       <Text variant="meta" color="muted">
-        {last?.senderCardId === card.id ? <Receipt entry={last} direct={channel.kind === "direct"} /> : null}
+        {last?.senderCardId === card.id ? receiptOf(last, readersOf(last, marks), channel.kind === "direct") : null}
       </Text>
     </Row>
   );

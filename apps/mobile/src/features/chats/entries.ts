@@ -1,5 +1,5 @@
 import type { QueuedMessage } from "@partners/client/outbox";
-import type { Message } from "@partners/contracts/chats";
+import type { Message, ReadMark } from "@partners/contracts/chats";
 import { isSameDay } from "date-fns/isSameDay";
 
 /** A row of a conversation: a message that the server has, or one that is still on this device. */
@@ -22,8 +22,14 @@ export function entriesOf(messages: Message[], queued: QueuedMessage[]): Entry[]
 /** What stands above a row: a day's divider and a heading, only a heading, or nothing within one sender's run. */
 export type Lead = "day" | "heading" | "none";
 
-export function leadOf(entry: Entry, previous: Entry | undefined): Lead {
-  if (!previous || !isSameDay(entry.sentAt, previous.sentAt)) return "day";
+export function leadOf(entries: Entry[], index: number): Lead {
+  const entry = entries[index];
+  const previous = entries[index - 1];
+  if (!entry || !previous || !isSameDay(entry.sentAt, previous.sentAt)) return "day";
   const soonAfter = Date.parse(entry.sentAt) - Date.parse(previous.sentAt) < RUN_MS;
   return soonAfter && entry.senderCardId === previous.senderCardId ? "none" : "heading";
 }
+
+/** How many besides its sender have read it. */
+export const readersOf = (entry: Entry, marks: ReadMark[] = []): number =>
+  isQueued(entry) ? 0 : marks.filter(({ seq, cardId }) => seq >= entry.seq && cardId !== entry.senderCardId).length;

@@ -1,5 +1,6 @@
 import { Outbox, QueuedMessage } from "@partners/client/outbox";
-import { perSession } from "../../session";
+import { useSyncExternalStore } from "react";
+import { perSession, useSession } from "../../session";
 import { uploadsOf } from "../attachments/uploads";
 import { notifierOf } from "../notifications/notifier";
 import { recordMessage } from "./history";
@@ -26,3 +27,9 @@ export const outboxOf = perSession(
         }),
     }),
 );
+
+/** Renders again only when the selected value changes, so `select` must not build a new object. */
+export function useOutbox<Part>(select: (queued: readonly QueuedMessage[]) => Part): Part {
+  const outbox = outboxOf(useSession());
+  return useSyncExternalStore(outbox.subscribe, () => select(outbox.getSnapshot()));
+}

@@ -1,11 +1,10 @@
 import type { Company } from "@partners/contracts/companies";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompanies, useSessionState } from "../../session";
 import { space } from "../../theme";
-import { Banner, Column, EmptyState, IconButton, QueryView, Screen } from "../../ui";
+import { Banner, Column, EmptyState, IconButton, List, QueryView, Screen } from "../../ui";
 import { EnterCode } from "../invitations/EnterCode";
 import { PendingInvitations } from "../invitations/PendingInvitations";
 import { CompanyRow } from "./CompanyRow";
@@ -42,13 +41,10 @@ function CompanyList({ companies }: { companies: Company[] }): ReactElement {
   const sharing = useSessionState((state) => state.sharingWith !== null);
   const { shown, filterBox } = useCompanyFilter(companies);
   return (
-    <FlashList
+    <List
       data={shown}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      // A company with news moves to the top, where it must be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column style={styles.top}>
           {sharing ? (

@@ -2,9 +2,9 @@ import { messageOf } from "@partners/client/errors";
 import { fitsLength, hasVisibleCharacter } from "@partners/contracts/text";
 import { type ReactElement, useState } from "react";
 import { ScrollView, TextInput, View } from "react-native";
-import { composerInput } from "../../platform/composer-input";
+import { composerInput, keepsFocus } from "../../platform/composer-input";
 import { haptics } from "../../platform/haptics";
-import { radius, size, space, themedStyles, useColors } from "../../theme";
+import { radius, size, space, themedStyles, typeScale, useColors } from "../../theme";
 import { IconButton, Row, Stack, Text } from "../../ui";
 import { PendingFiles, useFilesReady } from "../attachments/PendingFiles";
 import { useAttachmentPicker } from "../attachments/useAttachmentPicker";
@@ -105,7 +105,9 @@ export function Composer({
             style={[styles.input, platform.style]}
           />
         </View>
-        <IconButton icon="send-horizontal" label="Send" fill="accent" disabled={!sendable} onPress={send} />
+        <View {...keepsFocus}>
+          <IconButton icon="send-horizontal" label="Send" fill="accent" disabled={!sendable} onPress={send} />
+        </View>
       </Row>
     </Stack>
   );
@@ -131,8 +133,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 11,
     paddingLeft: 0,
     paddingRight: space.lg,
-    fontSize: 16,
-    lineHeight: 22,
+    ...typeScale.row,
     color: colors.text,
   },
 }));

@@ -1,9 +1,19 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCompany } from "../../session";
 import { space } from "../../theme";
-import { Avatar, Button, CheckboxRow, EmptyState, matches, plural, QueryView, SearchField, Sheet } from "../../ui";
+import {
+  Avatar,
+  Button,
+  CheckboxRow,
+  EmptyState,
+  List,
+  matches,
+  plural,
+  QueryView,
+  SearchField,
+  Sheet,
+} from "../../ui";
 import { useMembers } from "../members/queries";
 
 interface Props {
@@ -45,10 +55,9 @@ export function InviteePicker({ teamId, value, onChange }: Props): ReactElement 
         />
         <QueryView query={members}>
           {() => (
-            <FlashList
+            <List
               data={others.filter(({ displayName, title }) => matches(typed, displayName, title))}
               keyExtractor={({ id }) => id}
-              keyboardShouldPersistTaps="handled"
               ListEmptyComponent={
                 <EmptyState
                   icon="users"

@@ -1,11 +1,10 @@
 import { isOver } from "@partners/contracts/meeting-rules";
 import type { Meeting } from "@partners/contracts/meetings";
-import { FlashList } from "@shopify/flash-list";
 import { groupBy } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../theme";
-import { formatDay, SectionHeader, Text } from "../../ui";
+import { formatDay, List, SectionHeader, Text } from "../../ui";
 import { useCommitments } from "./hooks";
 import { MeetingRow } from "./MeetingRow";
 import { clashesOf, zoneNote } from "./wording";
@@ -36,11 +35,10 @@ export function MeetingList({ meetings, showCompany, onEndReached }: Props): Rea
   const clashes = (meeting: Meeting): boolean =>
     commitments.some(({ id }) => id === meeting.id) && clashesOf([meeting], commitments, meeting.id).length > 0;
   return (
-    <FlashList
+    <List
       data={withHeadings(meetings)}
       keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
       getItemType={(item) => typeof item}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) =>
         typeof item === "string" ? (
           <SectionHeader title={item} />

@@ -1,6 +1,5 @@
 import { isOver, opensAt } from "@partners/contracts/meeting-rules";
 import type { Meeting } from "@partners/contracts/meetings";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation/hooks";
@@ -15,6 +14,7 @@ import {
   Column,
   formatDay,
   formatTime,
+  List,
   ListRow,
   QueryView,
   Row,
@@ -138,10 +138,9 @@ export function MeetingScreen({ companyId, meetingId }: MeetingParams["Meeting"]
       >
         {(meeting) => (
           <Column style={styles.fill}>
-            <FlashList
+            <List
               data={[meeting.hostCardId, ...meeting.inviteeCardIds]}
               keyExtractor={(cardId) => cardId}
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={<Summary meeting={meeting} />}
               renderItem={({ item }) => <PersonRow meeting={meeting} cardId={item} />}
               contentContainerStyle={styles.list}

@@ -1,5 +1,4 @@
 import type { Member } from "@partners/contracts/cards";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +12,7 @@ import {
   EmptyState,
   isolate,
   joinFacts,
+  List,
   ListRow,
   matches,
   QueryView,
@@ -64,15 +64,13 @@ function MemberList({ members, search, onClear }: ListProps): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       // Results start at the top.
       key={`${teamId} ${search}`}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode={dismissOnScroll}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom }}
       renderItem={({ item }) =>
         item.kind === "team" ? (

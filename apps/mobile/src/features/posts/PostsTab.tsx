@@ -1,5 +1,4 @@
 import type { Topic } from "@partners/contracts/posts";
-import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -15,6 +14,7 @@ import {
   formatRecent,
   Icon,
   joinFacts,
+  List,
   ListRow,
   plural,
   QueryView,
@@ -39,12 +39,11 @@ export function PostsTab({ companyId }: { companyId: string }): ReactElement {
       {({ pages }) =>
         pages[0]?.items.length ? (
           <View style={styles.fill}>
-            <FlashList
+            <List
               data={pages.flatMap((page) => page.items)}
               keyExtractor={(topic) => topic.id}
               renderItem={({ item }) => <TopicRow topic={item} team={teamOf(item)} />}
               onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={styles.list}
             />
             <FloatingButton icon="plus" {...compose} />

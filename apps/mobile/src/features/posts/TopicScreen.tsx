@@ -1,7 +1,6 @@
 import { messageOf } from "@partners/client/errors";
 import { unwrap } from "@partners/client/http";
 import { Reply, Topic } from "@partners/contracts/posts";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { groupBy } from "es-toolkit/array";
 import { setStringAsync } from "expo-clipboard";
@@ -10,7 +9,17 @@ import { View } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession } from "../../session";
 import { space, themedStyles } from "../../theme";
-import { plural, QueryView, Screen, SectionHeader, Text, useDialogs, WaitingScreen } from "../../ui";
+import {
+  List,
+  type ListHandle,
+  plural,
+  QueryView,
+  Screen,
+  SectionHeader,
+  Text,
+  useDialogs,
+  WaitingScreen,
+} from "../../ui";
 import { patchTopic, storeReply } from "./cache";
 import { EditReplySheet } from "./EditReplySheet";
 import { PostRow } from "./PostRow";
@@ -39,7 +48,7 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
   const { choose, confirm, toast } = useDialogs();
   const { id: companyId, name, card } = useCompany();
   const replies = useQuery(repliesQuery(session, companyId, topic.id));
-  const list = useRef<FlashListRef<Reply>>(null);
+  const list = useRef<ListHandle>(null);
   const [answering, setAnswering] = useState<Answering>();
   const [editing, setEditing] = useState<Reply>();
   useMarkRead(topic, replies.data !== undefined);
@@ -108,7 +117,7 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
   );
   return (
     <Screen title={teamName} subtitle={name} footer={topic.deleted ? undefined : composer}>
-      <FlashList
+      <List
         ref={list}
         data={inThreads(replies.data ?? [])}
         keyExtractor={(reply) => reply.id}
@@ -121,7 +130,6 @@ function Discussion({ topic, teamName }: { topic: Topic; teamName: string }): Re
         )}
         ListHeaderComponent={opening}
         ListEmptyComponent={<QueryView query={replies}>{() => null}</QueryView>}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
       {editing ? <EditReplySheet reply={editing} onClose={() => setEditing(undefined)} /> : null}

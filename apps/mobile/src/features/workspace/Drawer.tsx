@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Animated, Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Animated, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Layer } from "../../platform/Layer";
 import { themedStyles } from "../../theme";
 
-/** Slides in from the left over a scrim. As a modal it holds the focus, and Back and Escape close it. */
+/** Slides in from the left over a scrim. */
 export function Drawer({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width * 0.8, 380);
@@ -11,13 +12,7 @@ export function Drawer({ onClose, children }: { onClose: () => void; children: R
     Animated.timing(offset, { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== "web" }).start();
   }, [offset]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Switch company"
-      onRequestClose={onClose}
-    >
+    <Layer label="Switch company" onClose={onClose}>
       <View style={styles.scrim}>
         <Pressable
           role="button"
@@ -27,7 +22,7 @@ export function Drawer({ onClose, children }: { onClose: () => void; children: R
         />
         <Animated.View style={{ flex: 1, width, transform: [{ translateX: offset }] }}>{children}</Animated.View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

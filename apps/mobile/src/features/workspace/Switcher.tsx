@@ -1,23 +1,20 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppNavigation, useOpen } from "../../navigation";
 import { useCompanies, useCompany } from "../../session";
 import { radius, space, themedStyles } from "../../theme";
-import { ListRow, Text } from "../../ui";
+import { List, ListRow, Text } from "../../ui";
 import { CompanyRow } from "../companies/CompanyRow";
-import { EnterCodeSheet } from "../companies/EnterCodeSheet";
 import { useCompanyFilter } from "../companies/useCompanyFilter";
 
-export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
+export function Switcher({ onClose, onEnterCode }: { onClose: () => void; onEnterCode: () => void }): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const open = useOpen();
   const currentId = useCompany().id;
   const { shown, filterBox } = useCompanyFilter(useCompanies().data ?? []);
-  const [joining, setJoining] = useState(false);
   const choose = (companyId: string): unknown =>
     companyId === currentId ? onClose() : open({ name: "Workspace", params: { companyId } });
   return (
@@ -30,11 +27,10 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
         Your companies
       </Text>
       {filterBox}
-      <FlashList
+      <List
         data={shown}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        rowHeight={76}
         renderItem={({ item }) => (
           <View aria-current={item.id === currentId} style={[styles.card, item.id === currentId && styles.current]}>
             <CompanyRow company={item} onPress={() => choose(item.id)} />
@@ -47,9 +43,8 @@ export function Switcher({ onClose }: { onClose: () => void }): ReactElement {
           title="All companies"
           onPress={() => navigation.popTo("Home", { screen: "Companies" })}
         />
-        <ListRow icon="ticket" title="Enter code" onPress={() => setJoining(true)} />
+        <ListRow icon="ticket" title="Enter code" onPress={onEnterCode} />
       </View>
-      <EnterCodeSheet visible={joining} onClose={() => setJoining(false)} />
     </View>
   );
 }

@@ -2,8 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
 import type { RootParams } from "../../navigation/routes";
+import { afterLayerCloses } from "../../platform/Layer";
 import { size, themedStyles } from "../../theme";
 import { useWide } from "../../ui";
+import { EnterCodeSheet } from "../companies/EnterCodeSheet";
 import { Drawer } from "./Drawer";
 import { Switcher } from "./Switcher";
 import { WorkspaceHeader } from "./WorkspaceHeader";
@@ -15,22 +17,21 @@ export function WorkspaceScreen({ companyId, tab }: RootParams["Workspace"]): Re
   const [switching, setSwitching] = useState(false);
   const close = useCallback(() => setSwitching(false), []);
   useFocusEffect(useCallback(() => close, [close]));
+  const [joining, setJoining] = useState(false);
+  function enterCode(): void {
+    close();
+    afterLayerCloses(() => setJoining(true));
+  }
+  const switcher = <Switcher onClose={close} onEnterCode={enterCode} />;
   return (
     <View style={styles.screen}>
-      {wide ? (
-        <View style={styles.panel}>
-          <Switcher onClose={close} />
-        </View>
-      ) : null}
+      {wide ? <View style={styles.panel}>{switcher}</View> : null}
       <View style={styles.main}>
         <WorkspaceHeader onSwitch={wide ? undefined : () => setSwitching(true)} />
         <WorkspaceTabs key={companyId} companyId={companyId} tab={tab} />
       </View>
-      {switching && !wide ? (
-        <Drawer onClose={close}>
-          <Switcher onClose={close} />
-        </Drawer>
-      ) : null}
+      {switching && !wide ? <Drawer onClose={close}>{switcher}</Drawer> : null}
+      <EnterCodeSheet visible={joining} onClose={() => setJoining(false)} />
     </View>
   );
 }

@@ -1,0 +1,133 @@
+// FlashList and TanStack Virtual render, measure and scroll several times before their first frame, and
+// the browser lays the page out for each. Here rows stay in the page's flow, so one pass draws them: a reversed column
+// opens at its end by itself, and the browser's scroll anchoring keeps the place when a height was guessed wrong.
+import {
+  type CSSProperties,
+  memo,
+  type ReactElement,
+  type UIEvent,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { useWindowDimensions, View } from "react-native";
+import { type ListProps, NEAR_END } from "./list-props";
+import { rowsBetween } from "./rows-between";
+
+const ROW_HEIGHT = 62;
+/** What a header and a bar take of the window, at the least. */
+const BARS_HEIGHT = 100;
+/** How far beyond the screen rows exist, and how far it scrolls before they are chosen again. */
+const SPARE = 600;
+const STEP = 150;
+
+const scrolling: CSSProperties = { display: "flex", flex: "1 1 0", overflow: "hidden auto", contain: "strict" };
+const column: CSSProperties = { display: "flex", flexDirection: "column" };
+const Gap = ({ height }: { height: number }): ReactElement => <div style={{ height, overflowAnchor: "none" }} />;
+
+interface CellProps<Item> extends Pick<ListProps<Item>, "renderItem"> {
+  id: string;
+  item: Item;
+  index: number;
+  measure: (cell: HTMLDivElement) => () => void;
+}
+
+function PlainCell<Item>({ id, item, index, renderItem, measure }: CellProps<Item>): ReactElement {
+  return (
+    <div ref={measure} data-cell={id} style={column}>
+      {renderItem({ item, index })}
+    </div>
+  );
+}
+const Cell = memo(PlainCell) as typeof PlainCell;
+
+/** The heights that cells had when last shown, by their keys. */
+function measurer(): Pick<CellProps<unknown>, "measure"> & { heights: Map<string | null, number> } {
+  const heights = new Map<string | null, number>();
+  const observer = new ResizeObserver((cells) => {
+    for (const { target, contentRect } of cells) heights.set(target.getAttribute("data-cell"), contentRect.height);
+  });
+  return {
+    heights,
+    measure(cell) {
+      observer.observe(cell);
+      return () => observer.unobserve(cell);
+    },
+  };
+}
+
+export function List<Item>({ ref, data, keyExtractor, renderItem, fromEnd, ...props }: ListProps<Item>): ReactElement {
+  "use no memo";
+  const { rowHeight = ROW_HEIGHT } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  const header = useRef<HTMLDivElement>(null);
+  const [{ heights, measure }] = useState(measurer);
+  const [offset, setOffset] = useState(0);
+  const { height } = useWindowDimensions();
+  const spare = useDeferredValue(SPARE, -BARS_HEIGHT);
+
+  // Places and offsets count from where the list opens.
+  const indexAt = (place: number): number => (fromEnd ? data.length - 1 - place : place);
+  const { places, skipped } = rowsBetween(offset - SPARE, offset + height + spare, data.length, (place) => {
+    const index = indexAt(place);
+    return (
+      heights.get(keyExtractor(data[index] as Item)) ?? (typeof rowHeight === "number" ? rowHeight : rowHeight(index))
+    );
+  });
+  const remaining = data.length - 1 - (places.at(-1) ?? -1);
+  const gaps = [skipped, remaining * (typeof rowHeight === "number" ? rowHeight : ROW_HEIGHT)];
+  const [above = 0, below = 0] = fromEnd ? gaps.reverse() : gaps;
+
+  const reachFarEdge = useEffectEvent(() => (fromEnd?.onStartReached ?? props.onEndReached)?.());
+  useEffect(() => {
+    if (remaining === 0 && data.length > 0) reachFarEdge();
+  }, [remaining, data.length, offset]);
+
+  const scrollToEnd = (): void => scroller.current?.scrollTo({ top: fromEnd ? 0 : scroller.current.scrollHeight });
+  useImperativeHandle(ref, () => ({ scrollToEnd }));
+
+  // At its very end the browser follows new rows by itself.
+  const justShortOfEnd = useRef(false);
+  const lastKey = data.slice(-1).map(keyExtractor)[0];
+  useLayoutEffect(() => {
+    if (justShortOfEnd.current) scroller.current?.scrollTo({ top: 0 });
+  }, [lastKey]);
+
+  function onScroll({ currentTarget: { scrollTop, clientHeight } }: UIEvent): void {
+    const distance = fromEnd ? -scrollTop : scrollTop - (header.current?.offsetHeight ?? 0);
+    setOffset(Math.max(0, Math.floor(distance / STEP) * STEP));
+    if (!fromEnd) return;
+    const atEnd = distance <= clientHeight * NEAR_END;
+    justShortOfEnd.current = atEnd && distance > 0;
+    fromEnd.onAtEndChange(atEnd);
+  }
+
+  return (
+    <div
+      ref={scroller}
+      style={{ ...scrolling, flexDirection: fromEnd ? "column-reverse" : "column" }}
+      onScroll={onScroll}
+    >
+      <View style={props.contentContainerStyle}>
+        <div ref={header} style={column}>
+          {props.ListHeaderComponent}
+        </div>
+        <div>
+          <Gap height={above} />
+          {(fromEnd ? places.reverse() : places).map(indexAt).map((index) => {
+            const item = data[index] as Item;
+            const id = keyExtractor(item);
+            return <Cell key={id} id={id} item={item} index={index} renderItem={renderItem} measure={measure} />;
+          })}
+          <Gap height={below} />
+        </div>
+        {data.length === 0 ? props.ListEmptyComponent : null}
+        {props.ListFooterComponent}
+      </View>
+    </div>
+  );
+}
