@@ -67,7 +67,7 @@ export class Synthetic {
       },
     });
     const makers: StreamMaker[] = [];
-    peer.onTrack.subscribe((track) => track.onReceiveRtp.subscribe(({ payload }) => this.count(payload)));
+    const counted = new Set<werift.MediaStreamTrack>();
     const connection: Connection<CallTrack> = {
       onconnectionstatechange: undefined,
       get connectionState() {
@@ -101,7 +101,14 @@ export class Synthetic {
       // It is never silent: these clients share a busy process, and stand for nobody's network.
       getStats: async () => [{ type: "candidate-pair", bytesReceived: performance.now() }],
       setLocalDescription: () => peer.setLocalDescription(),
-      setRemoteDescription: (description) => peer.setRemoteDescription(description),
+      setRemoteDescription: async (description) => {
+        await peer.setRemoteDescription(description);
+        // werift announces no track for a section that is used again.
+        for (const track of peer.getReceivers().flatMap(({ tracks }) => tracks)) {
+          if (!counted.has(track)) track.onReceiveRtp.subscribe(({ payload }) => this.count(payload));
+          counted.add(track);
+        }
+      },
       close() {
         for (const maker of makers) maker.stop();
         return peer.close();
