@@ -92,6 +92,13 @@ export const expectSeesAndHears = (...pages: Page[]) =>
 
 export const tile = (page: Page, name: string) => page.getByRole("group", { name, exact: true });
 
+export async function drag(page: Page, [fromX, fromY]: number[], [toX, toY]: number[]) {
+  await page.mouse.move(fromX, fromY);
+  await page.mouse.down();
+  await page.mouse.move(toX, toY, { steps: 12 });
+  await page.mouse.up();
+}
+
 export async function expectPicture(page: Page, name: string) {
   const width = () =>
     tile(page, name)

@@ -43,4 +43,9 @@ test("with the microphone denied, or both, a person still joins and receives", a
   await expectSeesAndHears(omar, priya);
   await expectPicture(mei, "Omar Haddad");
   await expect(tile(mei, "Omar Haddad").getByRole("img", { name: "Muted" })).toBeVisible();
+
+  await button(priya, "Dismiss").click();
+  await expect(visibleText(priya, /is blocked/)).toHaveCount(0);
+  await button(priya, "Unmute").click();
+  await expect(visibleText(priya, /Access to your microphone is blocked/)).toBeVisible();
 });

@@ -12,6 +12,7 @@ test("a call outlives a lost network and a restart of the API, with mute and sha
   await omar.context().setOffline(true);
   await omar.evaluate(() => connections.forEach((connection) => connection.close()));
   await expect(visibleText(omar, "Reconnecting…")).toBeVisible();
+  await checkScreen(omar, "room-reconnecting");
   await omar.context().setOffline(false);
   await expectSeesAndHears(omar);
   await expect(visibleText(omar, "Reconnecting…")).toHaveCount(0);

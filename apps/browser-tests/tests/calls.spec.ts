@@ -1,5 +1,6 @@
 import { createCompany } from "@partners/testkit/people";
 import {
+  drag,
   expectPicture,
   expectRising,
   expectSeesAndHears,
@@ -42,6 +43,15 @@ test("check 9: two devices see each other, B's screen shows on A, and A's share 
   await expect(visibleText(a, "Omar Haddad is sharing. Only one screen can be shared at a time.")).toBeVisible();
   await checkScreen(a, "room-share");
   await checkScreen(b, "room-sharing-laptop");
+  const screen = tile(a, "Omar Haddad's screen").locator("video");
+  await button(a, "Zoom in").click();
+  await expect.poll(async () => (await screen.boundingBox()).x).toBeLessThan(-200);
+  await drag(a, [20, 300], [380, 300]);
+  await expect.poll(async () => (await screen.boundingBox()).x).toBeCloseTo(6, 0);
+  await button(a, "Minimise").click();
+  await expectRising(a, "frames");
+  await expectPicture(a, "Omar Haddad's screen");
+  await button(a, "Return to the meeting").click();
 
   await button(b, "Minimise").click();
   await expect(b.getByRole("region", { name: "Ongoing meeting" })).toContainText("Sharing your screen");
@@ -107,9 +117,12 @@ test("a call of three goes on without its host, who comes back as host, mutes on
   await button(mei, "Remove").click();
   await expect(visibleText(priya, "You were removed from the meeting.")).toBeVisible();
   await expect(tile(omar, "Priya Raman")).toHaveCount(0);
+  await checkScreen(priya, "room-removed");
+  await button(mei, "Invite more people").click();
+  await expect(button(mei, "Invitees: 1 person")).toBeVisible();
 });
 
-test("a minimised call keeps its sound, asks before another meeting, and moves to a second device as one tile", async ({
+test("a minimised call keeps sound and picture, can be dragged, asks before another meeting, and moves to a second device as one tile", async ({
   server,
   enter,
 }) => {
@@ -117,8 +130,14 @@ test("a minimised call keeps its sound, asks before another meeting, and moves t
   const [mei, omar] = await Promise.all(people.map((person) => enter(person, meeting)));
   await button(omar, "Minimise").click();
   await expect(omar.getByRole("region", { name: "Ongoing meeting" })).toContainText("Harbor Foods");
-  await expectRising(omar, "energy");
+  await expectSeesAndHears(omar);
+  await expectPicture(omar, "Mei Lin");
   await checkScreen(omar, "floating");
+  const floating = () => omar.getByRole("region", { name: "Ongoing meeting" }).boundingBox();
+  const { x, y } = await floating();
+  await drag(omar, [x + 80, y + 80], [1, y - 100]);
+  await expect.poll(async () => (await floating()).x).toBe(12);
+  expect((await floating()).y).toBeLessThan(y - 100);
 
   await people[0].post(`/teams/${team.id}/meetings`, { title: "Another matter" });
   await button(omar, "Join Another matter").click();

@@ -71,7 +71,6 @@ import Users from "lucide-react-native/icons/users";
 import Video from "lucide-react-native/icons/video";
 import VideoOff from "lucide-react-native/icons/video-off";
 import Volume2 from "lucide-react-native/icons/volume-2";
-import WifiLow from "lucide-react-native/icons/wifi-low";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
@@ -152,7 +151,6 @@ export const glyphs = {
   video: Video,
   "video-off": VideoOff,
   "volume-2": Volume2,
-  "wifi-low": WifiLow,
   "wifi-off": WifiOff,
   x: X,
   "zoom-in": ZoomIn,

@@ -37,7 +37,6 @@ export class Call<Track extends CallTrack, Stream> {
   private closed = false;
   private snapshot: CallSnapshot<Stream> = {
     status: "connecting",
-    videoAllowed: true,
     peers: {},
     voices: [],
     ...this.speech,
@@ -176,7 +175,6 @@ export class Call<Track extends CallTrack, Stream> {
     const voices = streams.filter(({ source }) => source === "microphone").map(({ stream }) => stream);
     this.snapshot = reuse(previous, {
       status: this.closed ? "closed" : health === "connected" ? "connected" : waiting,
-      videoAllowed: this.demand.video,
       peers: describePeers(this.peers, streams, previous.peers),
       voices: reuse(previous.voices, voices),
       ...this.speech,

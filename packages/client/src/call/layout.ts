@@ -1,9 +1,11 @@
-import { chunk } from "es-toolkit";
+import { chunk, maxBy, range } from "es-toolkit";
 
 const GAP = 6;
 const WIDE = 700;
-const TILE_SHAPE = 4 / 3;
-const THUMBNAIL = { below: { width: 104, height: 104 }, beside: { width: 176, height: 116 } };
+/** Past these, filling a tile would cut too much from a camera's picture. */
+const SHAPE = { narrowest: 4 / 3, widest: 16 / 9 };
+/** Along their strip, thumbnails shrink to the shortest before anyone is put on another page. */
+const THUMBNAIL = { shortest: { width: 76, height: 66 }, longest: 116, shape: 1.5 };
 
 export interface Size {
   width: number;
@@ -35,6 +37,8 @@ interface Scene {
   page: number;
 }
 
+const share = (length: number, parts: number): number => (length - GAP * (parts - 1)) / parts;
+
 /** Where everything on screen goes. A person who is not in the result costs no video. */
 export function layOut(scene: Scene): Layout {
   const { area, focus } = scene;
@@ -43,11 +47,13 @@ export function layOut(scene: Scene): Layout {
     return { kind: "grid", tiles: grid(shown, area), ...paging };
   }
   const beside = area.width > area.height;
-  const thumbnail = beside ? THUMBNAIL.beside : THUMBNAIL.below;
   const side = beside ? "height" : "width";
-  const step = thumbnail[side] + GAP;
   const others = scene.cardIds.filter((id) => focus.kind !== "pinned" || id !== focus.cardId);
-  const { shown, ...paging } = paginate(scene, others, Math.max(1, Math.floor((area[side] + GAP) / step)));
+  const fitting = Math.max(1, Math.floor((area[side] + GAP) / (THUMBNAIL.shortest[side] + GAP)));
+  const length = Math.min(share(area[side], Math.min(fitting, others.length) || 1), THUMBNAIL.longest);
+  const thumbnail = { width: beside ? length * THUMBNAIL.shape : length, height: length };
+  const step = length + GAP;
+  const { shown, ...paging } = paginate(scene, others, fitting);
   const start = (area[side] + GAP - shown.length * step) / 2;
   const tiles = shown.map((cardId, index) => {
     const along = start + index * step;
@@ -74,31 +80,34 @@ function paginate(scene: Scene, cardIds: string[], perPage: number): Omit<Page, 
   return { shown: pages[page] ?? [], page, pageCount: pages.length };
 }
 
-function columnsFor(count: number, area: Size): number {
-  if (area.width < WIDE && area.width < area.height) return count > 2 ? 2 : 1;
-  const tileWidth = (columns: number): number =>
-    Math.min(area.width / columns, (area.height / Math.ceil(count / columns)) * TILE_SHAPE);
-  let best = 1;
-  for (let columns = 2; columns <= count; columns++) if (tileWidth(columns) > tileWidth(best)) best = columns;
-  return best;
+function tileSize(count: number, columns: number, area: Size): Size {
+  const width = share(area.width, columns);
+  const height = share(area.height, Math.ceil(count / columns));
+  return { width: Math.min(width, height * SHAPE.widest), height: Math.min(height, width / SHAPE.narrowest) };
 }
 
-/** The short row comes first. On a phone it stretches, which makes three one over two; elsewhere it is centred. */
+function columnsFor(count: number, area: Size): number {
+  const surface = (columns: number): number => {
+    const { width, height } = tileSize(count, columns, area);
+    return Math.max(0, width) * height;
+  };
+  return maxBy(range(1, count + 1), surface) ?? 1;
+}
+
+/** The short row comes first. An upright phone is filled, which makes three one over two; elsewhere rows are centred. */
 function grid(cardIds: string[], area: Size): Page["tiles"] {
-  if (cardIds.length === 0) return [];
-  const columns = columnsFor(cardIds.length, area);
-  const first = cardIds.length % columns || columns;
+  const count = cardIds.length;
+  if (count === 0) return [];
+  const upright = area.width < WIDE && area.width < area.height;
+  const columns = upright ? (count > 2 ? 2 : 1) : columnsFor(count, area);
+  const first = count % columns || columns;
   const rows = [cardIds.slice(0, first), ...chunk(cardIds.slice(first), columns)];
-  const share = (length: number, parts: number): number => (length - GAP * (parts - 1)) / parts;
-  const wide = area.width >= WIDE;
-  const height = Math.min(share(area.height, rows.length), wide ? share(area.width, columns) / TILE_SHAPE : Infinity);
-  const top = (area.height + GAP - rows.length * (height + GAP)) / 2;
   return rows.flatMap((row, rowIndex) => {
-    const width = share(area.width, wide ? columns : row.length);
+    const { width, height } = upright
+      ? { width: share(area.width, row.length), height: share(area.height, rows.length) }
+      : tileSize(count, columns, area);
+    const top = (area.height + GAP - rows.length * (height + GAP)) / 2 + rowIndex * (height + GAP);
     const left = (area.width + GAP - row.length * (width + GAP)) / 2;
-    return row.map((cardId, index) => ({
-      cardId,
-      frame: { left: left + index * (width + GAP), top: top + rowIndex * (height + GAP), width, height },
-    }));
+    return row.map((cardId, index) => ({ cardId, frame: { left: left + index * (width + GAP), top, width, height } }));
   });
 }

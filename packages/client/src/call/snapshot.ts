@@ -1,9 +1,8 @@
 import type { PeerState } from "@partners/contracts/media";
 import type { RemoteStream } from "./session";
 
-export interface CallPeer<Stream> {
+interface CallPeer<Stream> {
   microphoneOn: boolean;
-  cameraOn: boolean;
   poorConnection: boolean;
   /** Null while it is off or withheld from you. It carries frames only while `setView` lists it. */
   camera: Stream | null;
@@ -12,10 +11,9 @@ export interface CallPeer<Stream> {
 
 export interface CallSnapshot<Stream> {
   status: "connecting" | "connected" | "reconnecting" | "closed";
-  videoAllowed: boolean;
   /** By peer id, your own included (without streams). An unchanged peer stays the same object. */
   peers: Readonly<Record<string, CallPeer<Stream>>>;
-  /** Sound to play. A stream carries one of the loudest voices, and is not tied to a peer. */
+  /** Sound to play. A stream may pass from one peer to another. */
   voices: readonly Stream[];
   /** Who spoke last. */
   speaker: string | null;
@@ -42,7 +40,6 @@ export function describePeers<Stream>(
       null;
     const peer = {
       microphoneOn: state.microphone,
-      cameraOn: state.camera,
       poorConnection: state.poorConnection,
       camera: picture("camera"),
       screen: picture("screen"),

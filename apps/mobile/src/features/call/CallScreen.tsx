@@ -2,8 +2,9 @@ import type { UnseatReason } from "@partners/contracts/meeting-room";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { useAppNavigation } from "../../navigation";
+import { useCompanies } from "../../session";
 import { ThemeProvider } from "../../theme";
-import { Button, EmptyState, QueryView, Screen } from "../../ui";
+import { Button, EmptyState, Screen, WaitingScreen } from "../../ui";
 import { useMeeting } from "../meetings/queries";
 import { useCurrentCall } from "./current";
 import { Lobby } from "./Lobby";
@@ -37,13 +38,7 @@ export function CallScreen({ companyId, meetingId }: Props): ReactElement {
 function Approach({ companyId, meetingId }: Props): ReactElement {
   const query = useMeeting(companyId, meetingId);
   if (query.data) return <Lobby meeting={query.data} />;
-  return (
-    <Screen title="Meeting">
-      <QueryView query={query} missing="This meeting does not exist, or you are not invited.">
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <WaitingScreen title="Meeting" query={query} missing="This meeting does not exist, or you are not invited." />;
 }
 
 function Busy({ other }: { other: MeetingCall }): ReactElement {
@@ -67,9 +62,10 @@ const mayReturn = new Set<UnseatReason>(["left", "moved", "timed_out"]);
 function Stay({ call, onReturn }: { call: MeetingCall; onReturn: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const ended = useStore(call.state, (state) => state.ended);
+  const company = useCompanies().data?.find(({ id }) => id === call.companyId);
   if (!ended) return <Room call={call} />;
   return (
-    <Screen title="Meeting">
+    <Screen title={call.title} subtitle={company?.name}>
       <EmptyState
         icon="phone-off"
         message={endings[ended]}

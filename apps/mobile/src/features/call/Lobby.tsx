@@ -3,13 +3,14 @@ import { joinWindow, opensAt } from "@partners/contracts/meeting-rules";
 import type { Meeting } from "@partners/contracts/meetings";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useCompany, useOnline, useSession } from "../../session";
-import { radius, space, themedStyles } from "../../theme";
-import { Banner, Button, EmptyState, formatDayAndTime, Loading, plural, Row, Screen, Text } from "../../ui";
-import { DevicesButton, FlipButton, SensorButton } from "./Controls";
+import { space } from "../../theme";
+import { Banner, Button, EmptyState, formatDayAndTime, Loading, plural, Row, Screen, Stack, Text } from "../../ui";
+import { FlipButton, SensorButton } from "./Controls";
 import { currentCallOf } from "./current";
+import { DevicesButton } from "./Devices";
 import { useServerTime } from "./hooks";
 import { LevelBar } from "./LevelBar";
 import { LocalMedia } from "./local-media";
@@ -30,11 +31,9 @@ export function Lobby({ meeting }: { meeting: Meeting }): ReactElement {
 }
 
 function Preparation({ meeting, early }: { meeting: Meeting; early: boolean }): ReactElement {
-  const styles = useStyles();
   const session = useSession();
   const { card, name } = useCompany();
   const online = useOnline();
-  const { height } = useWindowDimensions();
   const [local] = useState(() => new LocalMedia());
   const [started] = useState(() => currentCallOf(session).getState().startedId === meeting.id);
   const microphone = useStore(local.state, (state) => state.microphone);
@@ -83,25 +82,28 @@ function Preparation({ meeting, early }: { meeting: Meeting; early: boolean }): 
   );
   return (
     <Screen {...header} layout="form" footer={footer}>
-      <SensorBanner local={local} />
-      <View style={[styles.preview, { height: Math.max(200, Math.min(420, height - 420)) }]}>
-        <OwnTile local={local} companyId={meeting.companyId} cardId={card.id} />
-      </View>
-      <Text variant="secondary" color="muted" center>
-        Others will see your card at {name}.
-      </Text>
-      <LevelBar microphone={microphone.on ? microphone.stream : null} />
-      <Row gap="md" style={styles.controls}>
-        <SensorButton local={local} sensor="microphone" />
-        <SensorButton local={local} sensor="camera" />
-        <FlipButton local={local} large />
-        <DevicesButton local={local} large />
-      </Row>
+      <Stack gap="md" style={styles.body}>
+        <SensorBanner local={local} />
+        <View style={styles.preview}>
+          <OwnTile local={local} companyId={meeting.companyId} cardId={card.id} />
+        </View>
+        <Row gap="md" style={styles.controls}>
+          <SensorButton local={local} sensor="microphone" />
+          <SensorButton local={local} sensor="camera" />
+          <FlipButton local={local} large />
+          <DevicesButton local={local} large />
+        </Row>
+        <LevelBar microphone={microphone.on ? microphone.stream : null} />
+        <Text variant="secondary" color="muted" center>
+          Others will see your card at {name}.
+        </Text>
+      </Stack>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  preview: { borderRadius: radius.video, backgroundColor: colors.stage, marginBottom: -space.xs },
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: "center", marginBottom: -space.lg },
+  preview: { flexGrow: 1, minHeight: 160, maxHeight: 420 },
   controls: { justifyContent: "center" },
-}));
+});

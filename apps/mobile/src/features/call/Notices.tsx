@@ -1,15 +1,16 @@
 import { messageOf } from "@partners/client/errors";
 import { unwrap } from "@partners/client/http";
-import { forcedEndOf, meetingLimits } from "@partners/contracts/meeting-rules";
+import { meetingLimits } from "@partners/contracts/meeting-rules";
 import type { Meeting } from "@partners/contracts/meetings";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { useSession, useSessionState } from "../../session";
-import { size } from "../../theme";
-import { Banner, plural, Stack } from "../../ui";
+import { useSession } from "../../session";
+import { size, space } from "../../theme";
+import { Banner, isolate, plural } from "../../ui";
 import { useCard } from "../cards/use-card";
-import { useMedia, useServerTime } from "./hooks";
+import { DismissibleBanner } from "./DismissibleBanner";
+import { useMinutesLeft, useReconnecting } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
 import { SensorBanner } from "./SensorBanner";
 
@@ -25,27 +26,19 @@ interface Props {
 
 /** The banners above the grid. */
 export function Notices({ call, meeting, hasVideo, onOpenBoard }: Props): ReactElement {
-  const status = useMedia(call, (snapshot) => snapshot.status);
-  const socketLost = useSessionState((state) => state.socketLost);
+  const reconnecting = useReconnecting(call);
   const drawerId = useStore(call.state, (state) => state.drawerId);
   return (
-    <Stack gap="xs" style={styles.notices}>
-      {status === "reconnecting" || socketLost ? (
+    <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
+      {reconnecting ? (
         <Banner tone="warning" icon="wifi-off" message="Reconnecting…" />
       ) : null}
       {meeting ? <EndWarning call={call} meeting={meeting} /> : null}
       <SensorBanner local={call.local} />
       <VideoSeat call={call} hasVideo={hasVideo} />
-      {drawerId && onOpenBoard ? <Drawing companyId={call.companyId} cardId={drawerId} onOpen={onOpenBoard} /> : null}
-    </Stack>
+      {drawerId && onOpenBoard ? <Drawing call={call} cardId={drawerId} onOpen={onOpenBoard} /> : null}
+    </ScrollView>
   );
-}
-
-/** Whole minutes until the server ends the meeting, once that is near. */
-export function useMinutesLeft(meeting: Meeting | undefined): number | undefined {
-  const now = useServerTime();
-  const left = meeting ? forcedEndOf(meeting) - now : Infinity;
-  return left > meetingLimits.endWarningMs ? undefined : Math.max(1, Math.ceil(left / 60_000));
 }
 
 function EndWarning({ call, meeting }: { call: MeetingCall; meeting: Meeting }): ReactElement | null {
@@ -71,39 +64,36 @@ function EndWarning({ call, meeting }: { call: MeetingCall; meeting: Meeting }):
 function VideoSeat({ call, hasVideo }: Pick<Props, "call" | "hasVideo">): ReactElement | null {
   const admittedWithVideo = useStore(call.state, ({ admission }) => admission.video);
   const cameraOn = useStore(call.local.state, ({ camera }) => camera.on);
+  const [understood, setUnderstood] = useState(false);
   const [taken, setTaken] = useState(false);
   if (hasVideo && !admittedWithVideo && cameraOn && !taken) setTaken(true);
-  if (!hasVideo)
-    return (
-      <Banner
-        icon="video-off"
-        message="All video seats are taken, so you have audio only. You still see shared screens and the whiteboard."
-      />
-    );
+  if (!hasVideo) {
+    const message = "All video seats are taken, so you have audio only. You still see shared screens and the whiteboard.";
+    return understood ? null : <DismissibleBanner icon="video-off" message={message} onDismiss={() => setUnderstood(true)} />;
+  }
   if (admittedWithVideo || taken) return null;
   const action = { label: "Start video", onPress: () => call.local.turn("camera", true) };
-  return <Banner tone="success" icon="video" message="A video seat is free for you." action={action} />;
+  return <DismissibleBanner tone="success" icon="video" message="A video seat is free for you." action={action} onDismiss={() => setTaken(true)} />;
 }
 
-function Drawing({
-  companyId,
-  cardId,
-  onOpen,
-}: {
-  companyId: string;
+function Drawing({ call, cardId, onOpen }: {
+  call: MeetingCall;
   cardId: string;
   onOpen: () => void;
 }): ReactElement {
-  const { displayName } = useCard(companyId, cardId);
+  const { displayName } = useCard(call.companyId, cardId);
   return (
-    <Banner
+    <DismissibleBanner
+      onDismiss={() => call.state.setState({ drawerId: null })}
       icon="presentation"
-      message={`${displayName} drew on the whiteboard.`}
+      message={`${isolate(displayName)} drew on the whiteboard.`}
       action={{ label: "Open", onPress: onOpen }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { width: "100%", maxWidth: size.column, alignSelf: "center", paddingHorizontal: 6, paddingTop: 2 },
+  // However many there are, and however large the type, the people stay in sight.
+  notices: { flexGrow: 0, maxHeight: "40%" },
+  column: { width: "100%", maxWidth: size.column, alignSelf: "center", gap: space.xs, paddingHorizontal: 6, paddingTop: 2 },
 });

@@ -49,7 +49,7 @@ export function OngoingCall({ call }: { call: MeetingCall }): ReactElement {
         voices={voices}
         speakerId={speakerId}
         microphoneAllowed={microphoneAllowed}
-        onSpeakers={call.local.setSpeakers}
+        onSpeakers={call.local.setRoutes}
       />
       <ScreenPicker />
       {inRoom ? null : <FloatingTile call={call} />}

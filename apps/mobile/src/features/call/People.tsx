@@ -3,12 +3,15 @@ import { unwrap } from "@partners/client/http";
 import type { Seat } from "@partners/contracts/meeting-room";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useAppNavigation } from "../../navigation";
 import { useSession } from "../../session";
 import { radius, size, space } from "../../theme";
-import { Avatar, Button, Capsule, Icon, IconButton, ListRow, Row, Sheet, Text, Touchable } from "../../ui";
+import { Avatar, Button, Capsule, Icon, IconButton, isolate, joinFacts, ListRow, Row, Sheet, Stack, Text, Touchable } from "../../ui";
 import { useCard } from "../cards/use-card";
 import { useMedia } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
+import { CAPTION } from "./Pill";
+import { youAs } from "./wording";
 
 interface Props {
   call: MeetingCall;
@@ -17,7 +20,12 @@ interface Props {
 }
 
 export function PeopleButton({ call, seats, hostId }: Props): ReactElement {
+  const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
+  const invite = (): void => {
+    setOpen(false);
+    navigation.navigate("EditMeeting", { companyId: call.companyId, meetingId: call.meetingId });
+  };
   return (
     <>
       <Touchable
@@ -27,7 +35,7 @@ export function PeopleButton({ call, seats, hostId }: Props): ReactElement {
         onPress={() => setOpen(true)}
       >
         <Icon name="users" size={22} color="onHeader" />
-        <Text variant="secondary" bold color="onHeader">
+        <Text {...CAPTION} variant="secondary" bold color="onHeader">
           {seats.length}
         </Text>
       </Touchable>
@@ -35,6 +43,7 @@ export function PeopleButton({ call, seats, hostId }: Props): ReactElement {
         {seats.map((seat) => (
           <Person key={seat.cardId} call={call} seat={seat} hostId={hostId} />
         ))}
+        {hostId === call.cardId ? <ListRow icon="user-plus" title="Invite more people" chevron onPress={invite} /> : null}
       </Sheet>
     </>
   );
@@ -55,17 +64,16 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
   // Asked in place: iOS cannot present a second sheet over this one.
   if (removing) {
     return (
-      <ListRow
-        title={`Remove ${displayName}?`}
-        subtitle={failure ?? "They stay out until you invite them again."}
-        lines={3}
-        trailing={
-          <Row gap="xs">
-            <Button small kind="link" label="Keep" onPress={() => setRemoving(false)} />
-            <Button small kind="danger" label="Remove" onPress={() => unwrap(seatApi.$delete(request)).catch(report)} />
-          </Row>
-        }
-      />
+      <Stack gap="xs" style={styles.question}>
+        <Text variant="row">{`Remove ${isolate(displayName)}?`}</Text>
+        <Text variant="secondary" color={failure ? "errorText" : "muted"}>
+          {failure ?? "They stay out until you invite them again."}
+        </Text>
+        <Row wrap style={styles.answers}>
+          <Button small kind="link" label="Keep" onPress={() => setRemoving(false)} />
+          <Button small kind="danger" label="Remove" onPress={() => unwrap(seatApi.$delete(request)).catch(report)} />
+        </Row>
+      </Stack>
     );
   }
   const manages = hostId === call.cardId && !own;
@@ -86,12 +94,12 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
   return (
     <ListRow
       leading={<Avatar name={displayName} url={photoUrl} />}
-      title={own ? `${displayName} (you)` : displayName}
+      lines={2}
+      title={own ? youAs(displayName) : displayName}
       tag={cardId === hostId ? <Capsule label="Host" tone="info" /> : null}
-      subtitle={failure ?? [title, state].filter(Boolean).join(" · ")}
+      subtitle={failure ?? joinFacts(state, peer?.poorConnection && "Poor connection", title)}
       trailing={
         <Row>
-          {peer?.poorConnection ? <Icon name="wifi-low" label="Poor connection" color="warning" /> : null}
           {microphone}
           {manages ? (
             <IconButton icon="user-x" label={`Remove ${displayName}`} onPress={() => setRemoving(true)} />
@@ -103,6 +111,8 @@ function Person({ call, seat, hostId }: Omit<Props, "seats"> & { seat: Seat }): 
 }
 
 const styles = StyleSheet.create({
+  question: { paddingHorizontal: space.lg, paddingVertical: 10 },
+  answers: { justifyContent: "flex-end" },
   button: {
     height: size.touch,
     flexDirection: "row",

@@ -1,19 +1,24 @@
 import type { Focus } from "@partners/client/call/layout";
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppNavigation } from "../../navigation";
 import { useCompany, useSession } from "../../session";
 import { space, themedStyles } from "../../theme";
-import { HeaderBar, IconButton, Row, Text } from "../../ui";
-import { CONTROL, DevicesButton, FlipButton, SensorButton, ShareButton } from "./Controls";
+import { HeaderBar, IconButton, joinFacts, Text } from "../../ui";
+import { CONTROL, FlipButton, SensorButton, ShareButton } from "./Controls";
 import { currentCallOf } from "./current";
+import { DevicesButton } from "./Devices";
 import { useMedia, useRoster } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
 import { Notices } from "./Notices";
 import { PeopleButton } from "./People";
+import { CAPTION } from "./Pill";
 import { Stage } from "./Stage";
+
+/** On a phone held sideways, height is too scarce for a row of controls. */
+const LOW_SCREEN = 480;
 
 /** What the person chose to look at, or else the share. A new share takes the stage. */
 function useFocus(cardIds: string[], sharerId: string | null): [Focus | null, (focus: Focus | null) => void] {
@@ -33,7 +38,9 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
   const company = useCompany();
   const navigation = useAppNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
-  const { meeting, room } = useRoster(call);
+  const { meeting, room, hasVideo } = useRoster(call);
+  const { width, height } = useWindowDimensions();
+  const sideways = height < LOW_SCREEN && width > height;
   const [focus, setFocus] = useFocus(
     room.seats.map((seat) => seat.cardId),
     room.sharerCardId,
@@ -46,7 +53,6 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
   );
 
   const hosting = meeting?.hostCardId === call.cardId;
-  const hasVideo = room.seats.find((seat) => seat.cardId === call.cardId)?.video ?? true;
   const boardOpen = focus?.kind === "board";
   // On iOS a stroke to the right would be taken for a swipe back.
   useEffect(() => navigation.setOptions({ gestureEnabled: !boardOpen }), [navigation, boardOpen]);
@@ -65,21 +71,23 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
       <HeaderBar>
         <IconButton icon="chevron-down" label="Minimise" color="onHeader" onPress={() => navigation.goBack()} />
         <View style={styles.fill}>
-          <Text role="heading" variant="row" bold color="onHeader" numberOfLines={1}>
-            {meeting?.title ?? "Meeting"}
+          <Text {...CAPTION} role="heading" variant="row" bold color="onHeader">
+            {meeting?.title ?? call.title}
           </Text>
-          <Text variant="meta" color="onHeaderMuted" numberOfLines={1}>
-            {progress ? `${progress} · ${company.name}` : company.name}
+          <Text {...CAPTION} variant="meta" color="onHeaderMuted">
+            {joinFacts(progress, company.name)}
           </Text>
         </View>
         <FlipButton local={call.local} />
         <DevicesButton local={call.local} />
         <PeopleButton call={call} seats={room.seats} hostId={meeting?.hostCardId} />
       </HeaderBar>
-      <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
-        <Notices call={call} meeting={meeting} hasVideo={hasVideo} onOpenBoard={boardOpen ? undefined : toggleBoard} />
+      <View style={[styles.fill, sideways && styles.beside, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+        <View style={styles.fill}>
+<Notices call={call} meeting={meeting} hasVideo={hasVideo} onOpenBoard={boardOpen ? undefined : toggleBoard} />
         <Stage call={call} seats={room.seats} hosting={hosting} focus={focus} onFocus={setFocus} />
-        <Row gap="md" style={styles.controls}>
+</View>
+<View style={sideways ? styles.rail : styles.bar}>
           <SensorButton local={call.local} sensor="microphone" />
           <SensorButton local={call.local} sensor="camera" disabled={!hasVideo} />
           <ShareButton call={call} sharerId={room.sharerCardId} />
@@ -91,7 +99,7 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
             onPress={toggleBoard}
           />
           <IconButton {...CONTROL} fill="danger" icon="phone-off" label="Leave" onPress={leave} />
-        </Row>
+        </View>
       </View>
     </View>
   );
@@ -100,5 +108,7 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   room: { flex: 1, backgroundColor: colors.stage },
   fill: { flex: 1 },
-  controls: { justifyContent: "center", paddingVertical: space.md },
+  beside: { flexDirection: "row" },
+  bar: { flexDirection: "row", justifyContent: "center", gap: space.md, paddingTop: 6, paddingBottom: space.md },
+  rail: { justifyContent: "space-evenly", paddingRight: space.sm },
 }));

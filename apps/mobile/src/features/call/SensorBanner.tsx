@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { openPermissionSettings } from "../../platform/call/sensors";
-import { Banner } from "../../ui";
+import { DismissibleBanner } from "./DismissibleBanner";
 import { type LocalMedia, sensors } from "./local-media";
 
 /** Says why the microphone or the camera is off against the person's wish. */
@@ -12,14 +12,15 @@ export function SensorBanner({ local }: { local: LocalMedia }): ReactElement | n
   if (failed.length === 0) return null;
   const names = failed.join(" and ");
   const retry = { label: "Try again", onPress: () => failed.forEach((sensor) => local.turn(sensor, true)) };
+  const banner = { tone: "warning", onDismiss: () => local.forgetProblems() } as const;
   if (denied.length === 0) {
     const message = `Your ${names} could not be opened. Check that no other app has ${failed.length > 1 ? "them" : "it"}.`;
-    return <Banner tone="warning" message={message} action={retry} />;
+    return <DismissibleBanner {...banner} message={message} action={retry} />;
   }
   const place = openPermissionSettings ? "Settings" : "your browser's site settings";
   return (
-    <Banner
-      tone="warning"
+    <DismissibleBanner
+      {...banner}
       message={`Access to your ${names} is blocked. Allow it in ${place}.`}
       action={openPermissionSettings ? { label: "Open settings", onPress: openPermissionSettings } : retry}
     />

@@ -1,15 +1,16 @@
-import { type Focus, type Frame, type Layout, layOut, type Size } from "@partners/client/call/layout";
-import type { VisibleTile } from "@partners/contracts/media";
+import { type Focus, type Layout, layOut, type Size } from "@partners/client/call/layout";
 import type { Seat } from "@partners/contracts/meeting-room";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState, useSyncExternalStore } from "react";
-import { AppState, PixelRatio, StyleSheet, View } from "react-native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { space } from "../../theme";
 import { IconButton, Row, Text } from "../../ui";
 import { LiveBoard } from "../whiteboard/LiveBoard";
 import { useMedia } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
-import { ScreenTile, SeatTile } from "./Tile";
+import { OwnShare, SharedScreen } from "./SharedScreen";
+import { SeatTile } from "./Tile";
+import { type Picture, useView } from "./view";
 
 interface Props {
   call: MeetingCall;
@@ -19,38 +20,16 @@ interface Props {
   onFocus: (focus: Focus | null) => void;
 }
 
-function watchAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
-
-const cameras = (layout: Layout): Layout["tiles"] =>
+const camerasOf = (layout: Layout): Layout["tiles"] =>
   layout.kind === "stage" && layout.focus.kind === "pinned"
     ? [{ cardId: layout.focus.cardId, frame: layout.frame }, ...layout.tiles]
     : layout.tiles;
 
-function viewOf(layout: Layout): VisibleTile[] {
-  const tile = (peerId: string, source: VisibleTile["source"], { width, height }: Frame): VisibleTile => ({
-    peerId,
-    source,
-    width: PixelRatio.getPixelSizeForLayoutSize(Math.max(1, width)),
-    height: PixelRatio.getPixelSizeForLayoutSize(Math.max(1, height)),
-  });
-  const screen =
-    layout.kind === "stage" && layout.focus.kind === "screen"
-      ? [tile(layout.focus.cardId, "screen", layout.frame)]
-      : [];
-  return [...screen, ...cameras(layout).map(({ cardId, frame }) => tile(cardId, "camera", frame))];
-}
-
-/** Asks for the video that is on screen, at its size, and for none while nobody is looking. */
-function useView({ media, cardId }: MeetingCall, layout: Layout | undefined): void {
-  const focused = useIsFocused();
-  const hidden = useSyncExternalStore(watchAppState, () => AppState.currentState === "background");
-  useEffect(() => {
-    media.setView(layout && focused && !hidden ? viewOf(layout).filter(({ peerId }) => peerId !== cardId) : []);
-  }, [media, cardId, layout, focused, hidden]);
-  useEffect(() => () => media.setView([]), [media]);
+function picturesOf(layout: Layout): Picture[] {
+  const cameras = camerasOf(layout).map(({ cardId, frame }): Picture => ({ peerId: cardId, source: "camera", ...frame }));
+  return layout.kind === "stage" && layout.focus.kind === "screen"
+    ? [{ peerId: layout.focus.cardId, source: "screen", ...layout.frame }, ...cameras]
+    : cameras;
 }
 
 export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactElement {
@@ -59,69 +38,61 @@ export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactEle
   const speakerId = useMedia(call, ({ speaker }) => speaker);
   const cardIds = [...new Set([...seats.map((seat) => seat.cardId), call.cardId])];
   const layout = area && layOut({ area, cardIds, ownId: call.cardId, speakerId, focus, page });
-  useView(call, layout);
+  const inFront = useIsFocused();
+  useView(call, layout && inFront ? picturesOf(layout) : []);
   return (
     <>
       <View
         style={styles.area}
-        onLayout={({
-          nativeEvent: {
-            layout: { width, height },
-          },
-        }) => width > 0 && setArea({ width, height })}
+        onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setArea({ width: box.width, height: box.height })}
       >
         {layout?.kind === "stage" && layout.focus.kind !== "pinned" ? (
           <View style={[styles.placed, layout.frame]}>
-            {layout.focus.kind === "screen" ? (
-              <ScreenTile call={call} cardId={layout.focus.cardId} />
-            ) : (
+            {layout.focus.kind === "board" ? (
               <LiveBoard call={call} mayClear={hosting} />
+            ) : layout.focus.cardId === call.cardId ? (
+              <OwnShare call={call} />
+            ) : (
+              <SharedScreen key={layout.focus.cardId} call={call} cardId={layout.focus.cardId} frame={layout.frame} />
             )}
           </View>
         ) : null}
         {layout &&
-          cameras(layout).map(({ cardId, frame }) => {
+          camerasOf(layout).map(({ cardId, frame }) => {
             const pinned = focus?.kind === "pinned" && focus.cardId === cardId;
+            const togglePin = (): void => onFocus(pinned ? null : { kind: "pinned", cardId });
             return (
               <View key={cardId} style={[styles.placed, frame]}>
                 <SeatTile
                   call={call}
                   cardId={cardId}
                   away={seats.some((seat) => seat.cardId === cardId && seat.held)}
-                  small={frame.height < 140}
-                  speaking={cardId === speakerId && cardIds.length > 2}
+                  height={frame.height}
                   pinned={pinned}
-                  onTogglePin={
-                    cardIds.length > 1 ? () => onFocus(pinned ? null : { kind: "pinned", cardId }) : undefined
-                  }
+                  onTogglePin={cardIds.length > 1 ? togglePin : undefined}
                 />
               </View>
             );
           })}
       </View>
-      {layout && layout.pageCount > 1 ? (
-        <Row style={styles.pager}>
-          <IconButton
-            icon="chevron-left"
-            label="Previous people"
-            disabled={layout.page === 0}
-            onPress={() => setPage(layout.page - 1)}
-          />
-          <Text variant="meta" color="secondary">{`${layout.page + 1} of ${layout.pageCount}`}</Text>
-          <IconButton
-            icon="chevron-right"
-            label="More people"
-            disabled={layout.page === layout.pageCount - 1}
-            onPress={() => setPage(layout.page + 1)}
-          />
-        </Row>
-      ) : null}
+      {layout && layout.pageCount > 1 ? <Pager page={layout.page} count={layout.pageCount} onTurn={setPage} /> : null}
     </>
   );
 }
 
+/** It goes round, so that neither button is ever disabled under the keyboard's focus. */
+function Pager({ page, count, onTurn }: { page: number; count: number; onTurn: (page: number) => void }): ReactElement {
+  return (
+    <Row style={styles.pager}>
+      <IconButton icon="chevron-left" label="Previous people" onPress={() => onTurn((page + count - 1) % count)} />
+      <Text variant="meta" color="secondary" aria-live="polite">{`${page + 1} of ${count}`}</Text>
+      <IconButton icon="chevron-right" label="More people" onPress={() => onTurn((page + 1) % count)} />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  area: { flex: 1, marginHorizontal: 6, marginTop: 6, overflow: "hidden" },
+  area: { flex: 1, margin: 6, overflow: "hidden" },
   placed: { position: "absolute" },
-  pager: { justifyContent: "center", marginBottom: -space.md },
+  pager: { justifyContent: "center", marginVertical: -space.xs },
 });

@@ -1,9 +1,10 @@
+import { AppState, Platform } from "react-native";
 import { createStore } from "zustand/vanilla";
-import { cameraOf, capture, listSensors } from "../../platform/call/sensors";
+import { cameraOf, capture, listDevices } from "../../platform/call/sensors";
 import type { Device, Sensor } from "../../platform/call/types";
 import { onEnded, release, type Stream } from "../../platform/call/webrtc";
 
-export interface SensorState {
+interface SensorState {
   /** What the person wants. The stream follows a moment later. */
   on: boolean;
   stream: Stream | null;
@@ -11,21 +12,25 @@ export interface SensorState {
 }
 
 export interface LocalState extends Record<Sensor, SensorState> {
-  sensors: Device[];
-  speakers: Device[];
+  devices: Device[];
+  /** A phone's speakers, which it names only during a call. */
+  routes: Device[];
   chosen: Partial<Record<Device["kind"], string>>;
 }
 
 export const sensors = ["microphone", "camera"] as const;
 const wanted: SensorState = { on: true, stream: null, problem: null };
 
+/** Phones take the camera from a hidden app, and Android does not give it back. */
+const cameraBarred = (): boolean => Platform.OS !== "web" && AppState.currentState === "background";
+
 /** This device's microphone and camera, from the lobby to the end of the call. */
 export class LocalMedia {
   readonly state = createStore<LocalState>(() => ({
     microphone: wanted,
     camera: wanted,
-    sensors: [],
-    speakers: [],
+    devices: [],
+    routes: [],
     chosen: {},
   }));
   /** Captures run one at a time: so do the system's prompts, and a phone opens one camera only. */
@@ -36,7 +41,9 @@ export class LocalMedia {
   hold(): () => void {
     this.holders++;
     for (const sensor of sensors) this.open(sensor);
+    const watch = AppState.addEventListener("change", () => (cameraBarred() ? this.shut("camera") : this.open("camera")));
     return () => {
+      watch.remove();
       if (--this.holders === 0) for (const sensor of sensors) this.shut(sensor);
     };
   }
@@ -56,23 +63,28 @@ export class LocalMedia {
   }
 
   flip(): void {
-    const { camera, sensors: all } = this.state.getState();
+    const { camera, devices } = this.state.getState();
     if (!camera.stream) return;
-    const cameras = all.filter(({ kind }) => kind === "camera");
+    const cameras = devices.filter(({ kind }) => kind === "camera");
     const { id } = cameraOf(camera.stream);
     const next = cameras[(cameras.findIndex((device) => device.id === id) + 1) % cameras.length];
     if (next) this.choose(next);
   }
 
   async listDevices(): Promise<void> {
-    this.state.setState({ sensors: await listSensors() });
+    this.state.setState({ devices: await listDevices() });
   }
 
-  readonly setSpeakers = (speakers: Device[]): void => this.state.setState({ speakers });
+  readonly setRoutes = (routes: Device[]): void => this.state.setState({ routes });
+
+  /** Until the next try fails. */
+  forgetProblems(): void {
+    for (const sensor of sensors) this.update(sensor, { problem: null });
+  }
 
   private needs(sensor: Sensor): boolean {
     const { on, stream } = this.state.getState()[sensor];
-    return this.holders > 0 && on && !stream;
+    return this.holders > 0 && on && !stream && !(sensor === "camera" && cameraBarred());
   }
 
   private open(sensor: Sensor): void {

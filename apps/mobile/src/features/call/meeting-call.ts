@@ -3,16 +3,18 @@ import { Refusal } from "@partners/client/errors";
 import { unwrap } from "@partners/client/http";
 import { boardEvents, Whiteboard } from "@partners/client/whiteboard";
 import type { ServerEvent, ServerEventOf } from "@partners/contracts/events";
+import type { VisibleTile } from "@partners/contracts/media";
 import { Admission, type UnseatReason } from "@partners/contracts/meeting-room";
 import type { Meeting } from "@partners/contracts/meetings";
-import NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Stream, type Track, webrtc } from "../../platform/call/webrtc";
 import { refetch, type Session } from "../../session";
+import { isolate } from "../../ui";
 import { boardKey } from "../whiteboard/queries";
 import { currentCallOf } from "./current";
 import { type LocalMedia, type LocalState, sensors } from "./local-media";
+import { watchNetwork } from "./network";
 import { ScreenShare } from "./screen-share";
 
 type RoomEventType = Extract<ServerEvent, { meetingId: string }>["type"];
@@ -49,6 +51,7 @@ export async function enterMeeting(entry: Entry): Promise<MeetingCall> {
 /** This device's stay in one meeting: it ties the seat, the media, the share and the whiteboard to the socket. */
 export class MeetingCall {
   readonly meetingId: string;
+  readonly title: string;
   readonly companyId: string;
   readonly teamId: string;
   readonly cardId: string;
@@ -58,6 +61,7 @@ export class MeetingCall {
   readonly board: Whiteboard;
   readonly state: StoreApi<CallState>;
   private readonly session: Session;
+  private readonly views = new Map<string, VisibleTile[]>();
   private readonly undo: (() => void)[] = [];
 
   constructor({ session, meeting, cardId, local }: Entry, admission: Admission) {
@@ -65,14 +69,19 @@ export class MeetingCall {
     const { socket } = session;
     this.session = session;
     this.meetingId = meetingId;
+    this.title = meeting.title;
     this.companyId = companyId;
     this.teamId = teamId;
     this.cardId = cardId;
     this.local = local;
     this.state = createStore<CallState>(() => ({ admission, notice: null, drawerId: null, ended: null }));
+    const { onQuiet, onSilent, stop } = watchNetwork(socket, () => this.media.rebuild());
+    this.undo.push(stop);
     this.media = new Call<Track, Stream>({
       platform: webrtc,
       send: (signal) => socket.send({ type: "media.signal", meetingId, signal }),
+      onQuiet,
+      onSilent,
       onMuted: () => {
         local.turn("microphone", false);
         this.tell("The host muted you. You can unmute yourself.");
@@ -92,7 +101,6 @@ export class MeetingCall {
       onRefused: () => this.tell("That stroke was not saved. If the whiteboard is full, the host can clear it."),
     });
     this.followServer();
-    this.followNetwork();
     this.seat(admission);
     this.undo.push(
       local.state.subscribe((state, before) => this.sendSensors(state, before)),
@@ -124,13 +132,20 @@ export class MeetingCall {
     currentCallOf(this.session).setState({ call: null });
   }
 
+  /** The room and the floating tile each say what they show, in whatever order they come and go. */
+  watch(viewer: string, tiles: VisibleTile[]): void {
+    if (tiles.length > 0) this.views.set(viewer, tiles);
+    else this.views.delete(viewer);
+    this.media.setView([...this.views.values()].flat());
+  }
+
   tell(message: string): void {
     this.state.setState({ notice: { message } });
   }
 
   refuseShare(sharerName: string): void {
     this.share.drop();
-    this.tell(`${sharerName} is sharing. Only one screen can be shared at a time.`);
+    this.tell(`${isolate(sharerName)} is sharing. Only one screen can be shared at a time.`);
   }
 
   private seat(admission: Admission): void {
@@ -189,16 +204,5 @@ export class MeetingCall {
     this.on("share.stopped", () => this.share.phase === "sharing" && this.share.drop());
     this.on("whiteboard.drawing", ({ cardId, from }) => from === 0 && this.state.setState({ drawerId: cardId }));
     for (const type of boardEvents) this.on(type, (event) => this.board.receive(event));
-  }
-
-  private followNetwork(): void {
-    let last: string | undefined;
-    const unsubscribe = NetInfo.addEventListener(({ type, details, isConnected }) => {
-      if (!isConnected) return;
-      const network = JSON.stringify([type, details && "ipAddress" in details ? details.ipAddress : null]);
-      if (last && network !== last) this.media.rebuild();
-      last = network;
-    });
-    this.undo.push(unsubscribe);
   }
 }

@@ -80,6 +80,23 @@ test("flipping opens the other camera, and no capture outlives its last holder",
   await waitFor(() => expect(openStreams()).toEqual([]));
 });
 
+test("a hidden app lets go of the camera, and takes it again in front", async () => {
+  const local = new LocalMedia();
+  const letGo = local.hold();
+  const camera = () => local.state.getState().camera;
+  const become = (state) => {
+    AppState.currentState = state;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  };
+  await waitFor(() => expect(camera().stream).not.toBeNull());
+  become("background");
+  expect(camera()).toMatchObject({ on: true, stream: null });
+  expect(openStreams()).toHaveLength(1);
+  become("active");
+  await waitFor(() => expect(camera().stream).not.toBeNull());
+  letGo();
+});
+
 test("on iOS the share is requested only once the broadcast runs, and a stop made offline is sent later", async () => {
   NativeModules.ScreenCapturePickerViewManager = { show: jest.fn() };
   callSupport().isScreenCaptured.mockResolvedValueOnce(false).mockResolvedValue(true);

@@ -1,4 +1,5 @@
 import type { UnseatReason } from "@partners/contracts/meeting-room";
+import { isolate } from "../../ui";
 
 export const endings: Record<UnseatReason, string> = {
   left: "You left the meeting.",
@@ -8,3 +9,7 @@ export const endings: Record<UnseatReason, string> = {
   ended: "The meeting has ended.",
   cancelled: "The host cancelled the meeting.",
 };
+
+export const screenOf = (name: string): string => `${isolate(name)}'s screen`;
+
+export const youAs = (name: string): string => `${isolate(name)} (you)`;

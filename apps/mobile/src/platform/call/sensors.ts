@@ -12,7 +12,7 @@ export async function capture(sensor: Sensor, deviceId = "user"): Promise<Stream
 }
 
 /** A phone's microphone follows its audio route, so only the camera is a choice. */
-export const listSensors = (): Promise<Device[]> =>
+export const listDevices = (): Promise<Device[]> =>
   Promise.resolve([
     { id: "user", kind: "camera", label: "Front camera" },
     { id: "environment", kind: "camera", label: "Back camera" },

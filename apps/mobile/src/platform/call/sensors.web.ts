@@ -1,5 +1,7 @@
 import { cameraFormat, type Device, type Sensor } from "./types";
 
+const kinds = { audioinput: "microphone", videoinput: "camera", audiooutput: "speaker" } as const;
+
 export async function capture(sensor: Sensor, id?: string): Promise<MediaStream | null> {
   const deviceId = id ? { exact: id } : undefined;
   try {
@@ -13,17 +15,10 @@ export async function capture(sensor: Sensor, id?: string): Promise<MediaStream 
 }
 
 /** Browsers name no device before its permission is given, and have no devices outside HTTPS and loopback. */
-export async function devicesOf(type: MediaDeviceKind, kind: Device["kind"]): Promise<Device[]> {
+export async function listDevices(): Promise<Device[]> {
   const all = window.isSecureContext ? await navigator.mediaDevices.enumerateDevices() : [];
-  return all
-    .filter((device) => device.kind === type && device.label)
-    .map(({ deviceId, label }) => ({ id: deviceId, kind, label }));
+  return all.filter(({ label }) => label).map(({ deviceId, kind, label }) => ({ id: deviceId, kind: kinds[kind], label }));
 }
-
-export const listSensors = async (): Promise<Device[]> => [
-  ...(await devicesOf("audioinput", "microphone")),
-  ...(await devicesOf("videoinput", "camera")),
-];
 
 export function cameraOf(stream: MediaStream): { id: string | undefined; facesAway: boolean } {
   const settings = stream.getTracks()[0]?.getSettings();

@@ -1,18 +1,9 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { devicesOf } from "./sensors.web";
 import type { SoundProps } from "./sound";
 
 type Props = Omit<SoundProps, "voices"> & { voices: readonly MediaStream[] };
 
-export function Sound({ voices, speakerId, microphoneAllowed, onSpeakers }: Props): ReactElement[] {
-  useEffect(() => {
-    // Browsers name their speakers only once the microphone is allowed.
-    if (!microphoneAllowed) return undefined;
-    const list = (): void => void devicesOf("audiooutput", "speaker").then(onSpeakers);
-    list();
-    navigator.mediaDevices.addEventListener("devicechange", list);
-    return () => navigator.mediaDevices.removeEventListener("devicechange", list);
-  }, [microphoneAllowed, onSpeakers]);
+export function Sound({ voices, speakerId }: Props): ReactElement[] {
   return voices.map((stream) => <Voice key={stream.id} stream={stream} speakerId={speakerId} />);
 }
 
@@ -22,7 +13,17 @@ function Voice({ stream, speakerId }: { stream: MediaStream; speakerId: string |
     if (player.current) player.current.srcObject = stream;
   }, [stream]);
   useEffect(() => {
-    if (speakerId) player.current?.setSinkId(speakerId).catch(console.warn);
+    const audio = player.current;
+    if (!speakerId || !audio) return undefined;
+    // While the chosen speaker is unplugged, the system's own plays.
+    const route = async (): Promise<void> => {
+      const devices = await navigator.mediaDevices.enumerateDevices();
+      await audio.setSinkId(devices.some(({ deviceId }) => deviceId === speakerId) ? speakerId : "");
+    };
+    const follow = (): void => void route().catch(console.warn);
+    follow();
+    navigator.mediaDevices.addEventListener("devicechange", follow);
+    return () => navigator.mediaDevices.removeEventListener("devicechange", follow);
   }, [speakerId]);
   return <audio ref={player} autoPlay aria-hidden />;
 }
