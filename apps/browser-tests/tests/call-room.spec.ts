@@ -30,7 +30,10 @@ test("a room plays on the chosen speaker, marks a poor connection, and pages by 
   const { host, team, people, meeting } = await gather(server, 2);
   const tap = wiretap();
   tap.rewrite = (frame) => frame.replaceAll('"poorConnection":false', '"poorConnection":true');
-  const [, omar] = await Promise.all([enter(people[0], meeting), approach(people[1], meeting, { prepare: tap.prepare })]);
+  const [, omar] = await Promise.all([
+    enter(people[0], meeting),
+    approach(people[1], meeting, { prepare: tap.prepare }),
+  ]);
   await expectPicture(omar, "Omar Haddad (you)");
   await button(omar, "Sound and camera").press("Enter");
   await omar.getByRole("radiogroup", { name: "Speaker" }).getByRole("radio").last().press("Enter");
@@ -41,7 +44,9 @@ test("a room plays on the chosen speaker, marks a poor connection, and pages by 
   await expectPicture(omar, "Mei Lin");
 
   const guests = await Promise.all([1, 2, 3, 4, 5].map((number) => host.member(`Guest ${number}`, [team])));
-  await people[0].patch(`/meetings/${meeting.id}`, { inviteeCardIds: [people[1], ...guests].map(({ card }) => card.id) });
+  await people[0].patch(`/meetings/${meeting.id}`, {
+    inviteeCardIds: [people[1], ...guests].map(({ card }) => card.id),
+  });
   for (const guest of guests) await guest.post(`/meetings/${meeting.id}/join`);
   await button(omar, "More people").press("Enter");
   await expect(omar.getByRole("button", { name: /^Pin / })).toHaveAccessibleName("Pin Guest 5");
@@ -56,7 +61,10 @@ test("a change of network replaces the socket and the media, whether or not the 
 }) => {
   const { people, meeting } = await gather(server, 2);
   const tap = wiretap();
-  const [mei, omar] = await Promise.all([enter(people[0], meeting), enter(people[1], meeting, { prepare: tap.prepare })]);
+  const [mei, omar] = await Promise.all([
+    enter(people[0], meeting),
+    enter(people[1], meeting, { prepare: tap.prepare }),
+  ]);
   const changes = [
     () => Object.assign(navigator.connection, { type: "cellular" }).dispatchEvent(new Event("change")),
     () => connections.forEach((connection) => (connection.getStats = async () => new Map())),

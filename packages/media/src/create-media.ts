@@ -49,10 +49,6 @@ export function createMedia(settings: MediaSettings, log: MediaLog): MediaEngine
     });
   }
 
-  function closeRoom(roomId: string): void {
-    for (const peerId of rooms.get(roomId)?.peers.keys() ?? []) closePeer(roomId, peerId);
-  }
-
   return {
     subscribe(listener) {
       listeners.add(listener);
@@ -66,11 +62,10 @@ export function createMedia(settings: MediaSettings, log: MediaLog): MediaEngine
     allowShare: (roomId, peerId) => rooms.get(roomId)?.allowShare(peerId),
     mute: (roomId, peerId) => withPeer(roomId, peerId, (room, peer) => room.mute(peer)),
     closePeer,
-    closeRoom,
     processIds: () => pool.processIds(),
     close() {
       closed = true;
-      for (const roomId of rooms.keys()) closeRoom(roomId);
+      for (const [roomId, { peers }] of rooms) for (const peerId of peers.keys()) closePeer(roomId, peerId);
       return pool.close();
     },
   };

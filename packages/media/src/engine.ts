@@ -23,10 +23,8 @@ export type MediaEvent =
   /** To be delivered, in order, to the peer's call client. Active speaker and connection quality travel here. */
   | { type: "signal"; roomId: string; peerId: string; signal: ServerSignal }
   | { type: "connected"; roomId: string; peerId: string }
-  /** The peer's media stopped. It stays open, and is `connected` again once its client has rebuilt. */
-  | { type: "dropped"; roomId: string; peerId: string }
-  /** The room's process or server was lost. The engine moves the room and has its clients rebuild. */
-  | { type: "roomLost"; roomId: string };
+  /** The peer's media stopped, or its forwarder was lost. It stays open, and is `connected` again once its client has rebuilt. */
+  | { type: "dropped"; roomId: string; peerId: string };
 
 /** Calls return at once and never throw. Those that name a peer who is not open do nothing. */
 export interface MediaEngine {
@@ -42,7 +40,6 @@ export interface MediaEngine {
   mute(roomId: string, peerId: string): void;
   /** A room closes with its last peer. */
   closePeer(roomId: string, peerId: string): void;
-  closeRoom(roomId: string): void;
   /** The embedded engine's running child processes. */
   processIds(): number[];
   close(): Promise<void>;

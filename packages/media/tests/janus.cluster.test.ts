@@ -46,7 +46,7 @@ isolated(import.meta.path, () => {
     expect(await serverOf(stage, servers, "second")).not.toBe(busy);
 
     process.kill(busy.pid, "SIGSTOP");
-    await until(() => stage.events.some(({ type }) => type === "roomLost"));
+    await until(() => stage.warnings.some((warning) => warning.includes("does not answer")));
     await receivesOnly(eve, "ann camera 0");
     expect(await serverOf(stage, servers, "room")).not.toBe(busy);
   });

@@ -82,7 +82,6 @@ class Carrier {
   }
 
   #hear(event: MediaEvent): void {
-    if (event.type === "roomLost") return;
     const meetingId = event.roomId;
     const peer = peerIn(this.#plans.get(meetingId), event.peerId);
     if (!peer?.linkId) return;

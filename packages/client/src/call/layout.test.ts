@@ -33,7 +33,10 @@ test("a laptop uses its width, and shows sixteen at once", () => {
 });
 
 test("a small phone shows a meeting of four beside a share, upright and sideways", () => {
-  const areas = [{ width: 348, height: 500 }, { width: 768, height: 322 }];
+  const areas = [
+    { width: 348, height: 500 },
+    { width: 768, height: 322 },
+  ];
   expect(areas.map((area) => layOut(scene(4, { area, focus: { kind: "board" } })).pageCount)).toEqual([1, 1]);
 });
 

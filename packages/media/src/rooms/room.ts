@@ -115,7 +115,6 @@ export class Room {
 
   /** The forwarder is gone, and every session with it. */
   relocate(delayMs: number): void {
-    this.parts.emit({ type: "roomLost", roomId: this.id });
     for (const peer of this.peers.values()) {
       this.setConnected(peer, false);
       this.restart(peer, delayMs);

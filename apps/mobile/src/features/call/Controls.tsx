@@ -49,14 +49,7 @@ export function FlipButton({ local, large }: LocalControl): ReactElement | null 
     ({ camera, devices }) => camera.on && devices.filter(({ kind }) => kind === "camera").length > 1,
   );
   if (!possible || wide) return null;
-  return (
-    <IconButton
-      {...lookOf(large)}
-      icon="switch-camera"
-      label="Flip camera"
-      onPress={() => local.flip()}
-    />
-  );
+  return <IconButton {...lookOf(large)} icon="switch-camera" label="Flip camera" onPress={() => local.flip()} />;
 }
 
 export function ShareButton({ call, sharerId }: { call: MeetingCall; sharerId: string | null }): ReactElement | null {

@@ -30,9 +30,7 @@ export function Notices({ call, meeting, hasVideo, onOpenBoard }: Props): ReactE
   const drawerId = useStore(call.state, (state) => state.drawerId);
   return (
     <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
-      {reconnecting ? (
-        <Banner tone="warning" icon="wifi-off" message="Reconnecting…" />
-      ) : null}
+      {reconnecting ? <Banner tone="warning" icon="wifi-off" message="Reconnecting…" /> : null}
       {meeting ? <EndWarning call={call} meeting={meeting} /> : null}
       <SensorBanner local={call.local} />
       <VideoSeat call={call} hasVideo={hasVideo} />
@@ -68,19 +66,26 @@ function VideoSeat({ call, hasVideo }: Pick<Props, "call" | "hasVideo">): ReactE
   const [taken, setTaken] = useState(false);
   if (hasVideo && !admittedWithVideo && cameraOn && !taken) setTaken(true);
   if (!hasVideo) {
-    const message = "All video seats are taken, so you have audio only. You still see shared screens and the whiteboard.";
-    return understood ? null : <DismissibleBanner icon="video-off" message={message} onDismiss={() => setUnderstood(true)} />;
+    const message =
+      "All video seats are taken, so you have audio only. You still see shared screens and the whiteboard.";
+    return understood ? null : (
+      <DismissibleBanner icon="video-off" message={message} onDismiss={() => setUnderstood(true)} />
+    );
   }
   if (admittedWithVideo || taken) return null;
   const action = { label: "Start video", onPress: () => call.local.turn("camera", true) };
-  return <DismissibleBanner tone="success" icon="video" message="A video seat is free for you." action={action} onDismiss={() => setTaken(true)} />;
+  return (
+    <DismissibleBanner
+      tone="success"
+      icon="video"
+      message="A video seat is free for you."
+      action={action}
+      onDismiss={() => setTaken(true)}
+    />
+  );
 }
 
-function Drawing({ call, cardId, onOpen }: {
-  call: MeetingCall;
-  cardId: string;
-  onOpen: () => void;
-}): ReactElement {
+function Drawing({ call, cardId, onOpen }: { call: MeetingCall; cardId: string; onOpen: () => void }): ReactElement {
   const { displayName } = useCard(call.companyId, cardId);
   return (
     <DismissibleBanner
@@ -95,5 +100,12 @@ function Drawing({ call, cardId, onOpen }: {
 const styles = StyleSheet.create({
   // However many there are, and however large the type, the people stay in sight.
   notices: { flexGrow: 0, maxHeight: "40%" },
-  column: { width: "100%", maxWidth: size.column, alignSelf: "center", gap: space.xs, paddingHorizontal: 6, paddingTop: 2 },
+  column: {
+    width: "100%",
+    maxWidth: size.column,
+    alignSelf: "center",
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingTop: 2,
+  },
 });

@@ -6,7 +6,21 @@ import { StyleSheet } from "react-native";
 import { useAppNavigation } from "../../navigation";
 import { useSession } from "../../session";
 import { radius, size, space } from "../../theme";
-import { Avatar, Button, Capsule, Icon, IconButton, isolate, joinFacts, ListRow, Row, Sheet, Stack, Text, Touchable } from "../../ui";
+import {
+  Avatar,
+  Button,
+  Capsule,
+  Icon,
+  IconButton,
+  isolate,
+  joinFacts,
+  ListRow,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  Touchable,
+} from "../../ui";
 import { useCard } from "../cards/use-card";
 import { useMedia } from "./hooks";
 import type { MeetingCall } from "./meeting-call";
@@ -43,7 +57,9 @@ export function PeopleButton({ call, seats, hostId }: Props): ReactElement {
         {seats.map((seat) => (
           <Person key={seat.cardId} call={call} seat={seat} hostId={hostId} />
         ))}
-        {hostId === call.cardId ? <ListRow icon="user-plus" title="Invite more people" chevron onPress={invite} /> : null}
+        {hostId === call.cardId ? (
+          <ListRow icon="user-plus" title="Invite more people" chevron onPress={invite} />
+        ) : null}
       </Sheet>
     </>
   );

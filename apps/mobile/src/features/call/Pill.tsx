@@ -34,7 +34,13 @@ export function Pill({ name, detail, small, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { flexShrink: 1, margin: space.sm, paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.card },
+  pill: {
+    flexShrink: 1,
+    margin: space.sm,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   small: { margin: space.xs, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.field },
   words: { flexShrink: 1 },
 });

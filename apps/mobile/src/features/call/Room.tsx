@@ -82,12 +82,23 @@ export function Room({ call }: { call: MeetingCall }): ReactElement {
         <DevicesButton local={call.local} />
         <PeopleButton call={call} seats={room.seats} hostId={meeting?.hostCardId} />
       </HeaderBar>
-      <View style={[styles.fill, sideways && styles.beside, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.fill,
+          sideways && styles.beside,
+          { paddingLeft: left, paddingRight: right, paddingBottom: bottom },
+        ]}
+      >
         <View style={styles.fill}>
-<Notices call={call} meeting={meeting} hasVideo={hasVideo} onOpenBoard={boardOpen ? undefined : toggleBoard} />
-        <Stage call={call} seats={room.seats} hosting={hosting} focus={focus} onFocus={setFocus} />
-</View>
-<View style={sideways ? styles.rail : styles.bar}>
+          <Notices
+            call={call}
+            meeting={meeting}
+            hasVideo={hasVideo}
+            onOpenBoard={boardOpen ? undefined : toggleBoard}
+          />
+          <Stage call={call} seats={room.seats} hosting={hosting} focus={focus} onFocus={setFocus} />
+        </View>
+        <View style={sideways ? styles.rail : styles.bar}>
           <SensorButton local={call.local} sensor="microphone" />
           <SensorButton local={call.local} sensor="camera" disabled={!hasVideo} />
           <ShareButton call={call} sharerId={room.sharerCardId} />

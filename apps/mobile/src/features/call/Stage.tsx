@@ -26,7 +26,11 @@ const camerasOf = (layout: Layout): Layout["tiles"] =>
     : layout.tiles;
 
 function picturesOf(layout: Layout): Picture[] {
-  const cameras = camerasOf(layout).map(({ cardId, frame }): Picture => ({ peerId: cardId, source: "camera", ...frame }));
+  const cameras = camerasOf(layout).map(({ cardId, frame }): Picture => ({
+    peerId: cardId,
+    source: "camera",
+    ...frame,
+  }));
   return layout.kind === "stage" && layout.focus.kind === "screen"
     ? [{ peerId: layout.focus.cardId, source: "screen", ...layout.frame }, ...cameras]
     : cameras;
@@ -44,7 +48,9 @@ export function Stage({ call, seats, hosting, focus, onFocus }: Props): ReactEle
     <>
       <View
         style={styles.area}
-        onLayout={({ nativeEvent: { layout: box } }) => box.width > 0 && setArea({ width: box.width, height: box.height })}
+        onLayout={({ nativeEvent: { layout: box } }) =>
+          box.width > 0 && setArea({ width: box.width, height: box.height })
+        }
       >
         {layout?.kind === "stage" && layout.focus.kind !== "pinned" ? (
           <View style={[styles.placed, layout.frame]}>

@@ -54,7 +54,9 @@ function Tile({ companyId, cardId, height = Infinity, video, own, away, onToggle
         <Pill small={small} name={small && own ? "You" : name} detail={small ? null : trouble || title}>
           {marks.pinned ? <Icon name="pin" size={14} color="onFill" /> : null}
           {marks.muted ? <Icon name="mic-off" label="Muted" size={14} color="errorText" /> : null}
-          {marks.poorConnection ? <Icon name="triangle-alert" label="Poor connection" size={14} color="warning" /> : null}
+          {marks.poorConnection ? (
+            <Icon name="triangle-alert" label="Poor connection" size={14} color="warning" />
+          ) : null}
         </Pill>
       </Row>
       {marks.speaking && !marks.muted ? <View role="img" aria-label="Speaking" style={[styles.ring, corners]} /> : null}
@@ -79,7 +81,10 @@ export function OwnTile({ local, ...tile }: Look & Marks & { local: LocalMedia }
 
 export function SeatTile({ call, away, ...look }: Look & { call: MeetingCall; away?: boolean }): ReactElement {
   const peer = useMedia(call, ({ peers }) => peers[look.cardId]);
-  const speaking = useMedia(call, ({ speaker, talking, status }) => talking && speaker === look.cardId && status === "connected");
+  const speaking = useMedia(
+    call,
+    ({ speaker, talking, status }) => talking && speaker === look.cardId && status === "connected",
+  );
   const tile = { ...look, companyId: call.companyId, speaking, poorConnection: peer?.poorConnection };
   if (look.cardId === call.cardId) return <OwnTile {...tile} local={call.local} />;
   const video = peer?.camera && !away ? <Video stream={peer.camera} fit={look.pinned ? "contain" : "cover"} /> : null;

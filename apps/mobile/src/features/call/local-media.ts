@@ -41,7 +41,9 @@ export class LocalMedia {
   hold(): () => void {
     this.holders++;
     for (const sensor of sensors) this.open(sensor);
-    const watch = AppState.addEventListener("change", () => (cameraBarred() ? this.shut("camera") : this.open("camera")));
+    const watch = AppState.addEventListener("change", () =>
+      cameraBarred() ? this.shut("camera") : this.open("camera"),
+    );
     return () => {
       watch.remove();
       if (--this.holders === 0) for (const sensor of sensors) this.shut(sensor);

@@ -21,7 +21,12 @@ export function useView(call: MeetingCall, pictures: Picture[]): void {
     const wanted = hidden ? [] : pictures.filter(({ peerId }) => peerId !== call.cardId);
     call.watch(
       viewer,
-      wanted.map(({ peerId, source, width, height }) => ({ peerId, source, width: pixels(width), height: pixels(height) })),
+      wanted.map(({ peerId, source, width, height }) => ({
+        peerId,
+        source,
+        width: pixels(width),
+        height: pixels(height),
+      })),
     );
   }, [call, viewer, pictures, hidden]);
   useEffect(() => () => call.watch(viewer, []), [call, viewer]);

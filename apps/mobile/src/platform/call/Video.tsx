@@ -6,5 +6,13 @@ import type { Stream } from "./webrtc";
 
 /** Fills its parent. */
 export function Video({ stream, fit, mirror, onSize }: VideoProps<Stream>): ReactElement {
-  return <RTCView streamURL={stream.toURL()} objectFit={fit} mirror={mirror} onDimensionsChange={({ nativeEvent: { width, height } }) => width > 0 && onSize?.({ width, height })} style={StyleSheet.absoluteFill} />;
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      objectFit={fit}
+      mirror={mirror}
+      onDimensionsChange={({ nativeEvent: { width, height } }) => width > 0 && onSize?.({ width, height })}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -7,7 +7,9 @@ export function Video({ stream, fit, mirror, onSize }: VideoProps<MediaStream>):
       ref={(element) => {
         if (element && element.srcObject !== stream) element.srcObject = stream;
       }}
-      onResize={({ currentTarget: { videoWidth: width, videoHeight: height } }) => width > 0 && onSize?.({ width, height })}
+      onResize={({ currentTarget: { videoWidth: width, videoHeight: height } }) =>
+        width > 0 && onSize?.({ width, height })
+      }
       aria-hidden
       autoPlay
       muted

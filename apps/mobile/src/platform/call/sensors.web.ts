@@ -17,7 +17,9 @@ export async function capture(sensor: Sensor, id?: string): Promise<MediaStream 
 /** Browsers name no device before its permission is given, and have no devices outside HTTPS and loopback. */
 export async function listDevices(): Promise<Device[]> {
   const all = window.isSecureContext ? await navigator.mediaDevices.enumerateDevices() : [];
-  return all.filter(({ label }) => label).map(({ deviceId, kind, label }) => ({ id: deviceId, kind: kinds[kind], label }));
+  return all
+    .filter(({ label }) => label)
+    .map(({ deviceId, kind, label }) => ({ id: deviceId, kind: kinds[kind], label }));
 }
 
 export function cameraOf(stream: MediaStream): { id: string | undefined; facesAway: boolean } {
