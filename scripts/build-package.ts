@@ -9,10 +9,9 @@ const fileReference = /new URL\(\s*"([^"]+)",\s*import\.meta\.url,?\s*\)/g;
 
 /**
  * Code names the files that it reads or runs as `new URL("./path", import.meta.url)`.
- * Each goes into the package too, a script as a bundle of its own, and the reference follows it.
+ * Each goes into the package too, and the reference follows it. A script joins `scripts`, to be bundled in its turn.
  */
-async function bundle(entry: string): Promise<void> {
-  const scripts = new Set<string>();
+async function bundle(entry: string, scripts: Set<string>): Promise<void> {
   const carry = (path: string): string => {
     if (path.endsWith(".ts")) {
       scripts.add(path);
@@ -44,8 +43,8 @@ async function bundle(entry: string): Promise<void> {
       },
     ],
   });
-  for (const script of scripts) await bundle(script);
 }
 
 rmSync(distDir, { recursive: true, force: true });
-await bundle(join(root, "apps/cli/src/main.ts"));
+const scripts = new Set([join(root, "apps/cli/src/main.ts")]);
+for (const script of scripts) await bundle(script, scripts);
