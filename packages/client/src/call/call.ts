@@ -127,6 +127,7 @@ export class Call<Track extends CallTrack, Stream> {
         send,
         onChange: () => this.refresh(),
         onError: (error) => onError?.(error),
+        isBusy: () => this.isBusy(),
         onQuiet: () => onQuiet?.(),
         onSilent: () => {
           onSilent?.();
@@ -137,6 +138,16 @@ export class Call<Track extends CallTrack, Stream> {
     }
     this.announceSending();
     this.options.send({ kind: "view", tiles: this.tiles });
+  }
+
+  /** Whether media should be flowing, either way. Otherwise silence means nothing. */
+  private isBusy(): boolean {
+    const shows = (peer: PeerState, source: VisibleTile["source"]): boolean =>
+      peer[source] &&
+      (peer.peerId === this.ownId || this.tiles.some((tile) => tile.peerId === peer.peerId && tile.source === source));
+    return this.peers.some(
+      (peer) => peer.microphone || shows(peer, "screen") || (this.demand.video && shows(peer, "camera")),
+    );
   }
 
   private endSession(): void {

@@ -27,10 +27,6 @@ export class Publisher<Track extends CallTrack> {
     });
   }
 
-  get idle(): boolean {
-    return this.senders.every(({ track }) => !track);
-  }
-
   async send(tracks: LocalTracks<Track>, topLayer: number): Promise<void> {
     for (const slot of this.senders) {
       const track = tracks[slot.source];

@@ -27,7 +27,7 @@ async function verdicts(...traffic: string[]) {
 test.each([
   ["traffic that stops", ["####........", "####........"], "......q..S.."],
   ["a muted listener", ["##..........", "############"], "............"],
-  ["connectivity checks alone", ["##.....#...."], "....q.....q."],
+  ["gaps just short of silence", ["##.....#...."], "....q.....q."],
   ["nothing expected", [], "............"],
 ])("%s", async (_name, traffic, expected) => {
   expect(await verdicts(...traffic)).toBe(expected);

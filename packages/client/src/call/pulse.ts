@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 import type { Connection } from "./platform";
 
 const BEAT_MS = 500;
-/** Even without media, a connection has its checks answered every 2.7 seconds. */
+/** Whoever only sends still gets a report of it every second or two. */
 const missedBeats = { quiet: 3, silent: 6 };
 
 type Watched = Pick<Connection<unknown>, "getStats">;

@@ -16,6 +16,7 @@ interface SessionOptions<Track extends CallTrack, Stream> {
   platform: CallPlatform<Track, Stream>;
   send: (signal: ClientSignal) => void;
   onChange: () => void;
+  isBusy: () => boolean;
   onQuiet: () => void;
   onSilent: () => void;
   onError: (error: unknown) => void;
@@ -95,11 +96,9 @@ export class Session<Track extends CallTrack, Stream> {
     this.subscribe?.close();
   }
 
-  /** With nothing to send or receive, one lost connectivity check would look like silence. */
   private busyConnections(): Connection<Track>[] {
-    if (this.health !== "connected") return [];
-    if (this.subscribe) return [this.publish, this.subscribe];
-    return this.publisher.idle ? [] : [this.publish];
+    if (this.health !== "connected" || !this.options.isBusy()) return [];
+    return this.subscribe ? [this.publish, this.subscribe] : [this.publish];
   }
 
   private connect(): Connection<Track> {
