@@ -200,3 +200,36 @@ test("a long chat opens at its end, pages back without a jump, and follows new m
   await expect(row(page, "While away")).toBeInViewport();
   await socket.close();
 });
+
+test("by touch and keyboard: the team filter, sending, copying, and Start now with one person", async ({
+  server,
+  openApp,
+}) => {
+  const { ann, bob, host } = await teamChat(server);
+  const press = await host.team("Press");
+  await host.post(`/host/teams/${press.id}/members`, { cardIds: [ann.card.id] });
+  const direct = await ann.post(`/companies/${host.id}/channels`, { cardId: bob.card.id });
+  const permissions = ["clipboard-read", "clipboard-write"];
+  const page = await openApp(ann, `c/${host.id}/chats`, { hasTouch: true, permissions });
+  await expect(button(page, /^Suppliers/)).toBeVisible();
+  await page.getByRole("radio", { name: "Press" }).tap();
+  await expect(button(page, /^Suppliers/)).toBeHidden();
+  await expect(button(page, /^Press/)).toBeVisible();
+
+  await button(page, "New chat").tap();
+  await button(page, /Bob Marsh.*Buyer/).tap();
+  await field(page).fill("Order 4711");
+  await button(page, "Send").tap();
+  await expect(visibleText(page, /^Sent$/)).toBeVisible();
+  await expect(field(page)).toBeFocused();
+  expect(await texts(bob, direct)).toEqual(["Order 4711"]);
+
+  await row(page, "Order 4711").focus();
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Enter");
+  await button(page, "Copy text").tap();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe("Order 4711");
+
+  await button(page, "Start now").tap();
+  await expect.poll(() => bob.list("/meetings")).toMatchObject([{ state: "live", inviteeCardIds: [bob.card.id] }]);
+});

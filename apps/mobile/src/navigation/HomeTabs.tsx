@@ -28,6 +28,7 @@ export function HomeTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: "below-icon",
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 56 + bottom },

@@ -6,7 +6,7 @@ import {
   memo,
   type ReactElement,
   type UIEvent,
-  useDeferredValue,
+  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -15,69 +15,59 @@ import {
   useState,
 } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { RowHeights, rowsBetween } from "./list-geometry";
 import { type ListProps, NEAR_END } from "./list-props";
-import { rowsBetween } from "./rows-between";
+import { useDrawn } from "./useDrawn";
 
 const ROW_HEIGHT = 62;
-/** What a header and a bar take of the window, at the least. */
-const BARS_HEIGHT = 100;
+/** The least that the window gives to a header and tabs, or to a header and a composer. */
+const BARS = { fromStart: 100, fromEnd: 170 };
 /** How far beyond the screen rows exist, and how far it scrolls before they are chosen again. */
 const SPARE = 600;
 const STEP = 150;
 
-const scrolling: CSSProperties = { display: "flex", flex: "1 1 0", overflow: "hidden auto", contain: "strict" };
+const scrolling: CSSProperties = {
+  display: "flex",
+  flex: "1 1 0",
+  overflow: "hidden auto",
+  contain: "strict",
+  willChange: "scroll-position",
+};
 const column: CSSProperties = { display: "flex", flexDirection: "column" };
 const Gap = ({ height }: { height: number }): ReactElement => <div style={{ height, overflowAnchor: "none" }} />;
 
 interface CellProps<Item> extends Pick<ListProps<Item>, "renderItem"> {
-  id: string;
   item: Item;
   index: number;
-  measure: (cell: HTMLDivElement) => () => void;
+  heights: RowHeights<Item>;
 }
 
-function PlainCell<Item>({ id, item, index, renderItem, measure }: CellProps<Item>): ReactElement {
+function PlainCell<Item>({ item, index, renderItem, heights }: CellProps<Item>): ReactElement {
+  const watch = useCallback((cell: HTMLDivElement) => heights.watch(cell, item), [heights, item]);
   return (
-    <div ref={measure} data-cell={id} style={column}>
+    <div ref={watch} style={column}>
       {renderItem({ item, index })}
     </div>
   );
 }
 const Cell = memo(PlainCell) as typeof PlainCell;
 
-/** The heights that cells had when last shown, by their keys. */
-function measurer(): Pick<CellProps<unknown>, "measure"> & { heights: Map<string | null, number> } {
-  const heights = new Map<string | null, number>();
-  const observer = new ResizeObserver((cells) => {
-    for (const { target, contentRect } of cells) heights.set(target.getAttribute("data-cell"), contentRect.height);
-  });
-  return {
-    heights,
-    measure(cell) {
-      observer.observe(cell);
-      return () => observer.unobserve(cell);
-    },
-  };
-}
-
 export function List<Item>({ ref, data, keyExtractor, renderItem, fromEnd, ...props }: ListProps<Item>): ReactElement {
   "use no memo";
   const { rowHeight = ROW_HEIGHT } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const header = useRef<HTMLDivElement>(null);
-  const [{ heights, measure }] = useState(measurer);
+  const [heights] = useState(() => new RowHeights<Item>());
   const [offset, setOffset] = useState(0);
   const { height } = useWindowDimensions();
-  const spare = useDeferredValue(SPARE, -BARS_HEIGHT);
+  const spare = useDrawn() ? SPARE : -BARS[fromEnd ? "fromEnd" : "fromStart"];
 
   // Places and offsets count from where the list opens.
   const indexAt = (place: number): number => (fromEnd ? data.length - 1 - place : place);
-  const { places, skipped } = rowsBetween(offset - SPARE, offset + height + spare, data.length, (place) => {
-    const index = indexAt(place);
-    return (
-      heights.get(keyExtractor(data[index] as Item)) ?? (typeof rowHeight === "number" ? rowHeight : rowHeight(index))
-    );
-  });
+  const guess = typeof rowHeight === "number" ? () => rowHeight : rowHeight;
+  const { places, skipped } = rowsBetween(offset - SPARE, offset + height + spare, data.length, (place) =>
+    heights.of(data[indexAt(place)] as Item, () => guess(indexAt(place))),
+  );
   const remaining = data.length - 1 - (places.at(-1) ?? -1);
   const gaps = [skipped, remaining * (typeof rowHeight === "number" ? rowHeight : ROW_HEIGHT)];
   const [above = 0, below = 0] = fromEnd ? gaps.reverse() : gaps;
@@ -120,8 +110,9 @@ export function List<Item>({ ref, data, keyExtractor, renderItem, fromEnd, ...pr
           <Gap height={above} />
           {(fromEnd ? places.reverse() : places).map(indexAt).map((index) => {
             const item = data[index] as Item;
-            const id = keyExtractor(item);
-            return <Cell key={id} id={id} item={item} index={index} renderItem={renderItem} measure={measure} />;
+            return (
+              <Cell key={keyExtractor(item)} item={item} index={index} renderItem={renderItem} heights={heights} />
+            );
           })}
           <Gap height={below} />
         </div>

@@ -1,3 +1,4 @@
+import type { MouseEvent, TouchEvent } from "react";
 import type * as native from "./composer-input";
 
 const growsWithText: object = { fieldSizing: "content", outlineStyle: "none" };
@@ -14,4 +15,13 @@ export const composerInput: typeof native.composerInput = (send) => ({
   },
 });
 
-export const keepsFocus: typeof native.keepsFocus = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
+/** The mouse events that a browser makes up after a touch come a frame late, and would take the field's focus. */
+export const aroundSend: typeof native.aroundSend = (send) => ({
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+  onTouchEnd(event: TouchEvent) {
+    const { clientX = -1, clientY = -1 } = event.changedTouches[0] ?? {};
+    if (!event.cancelable || !event.currentTarget.contains(document.elementFromPoint(clientX, clientY))) return;
+    event.preventDefault();
+    send();
+  },
+});

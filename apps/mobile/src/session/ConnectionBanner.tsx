@@ -35,7 +35,7 @@ function Strip({ text, fill, color }: typeof OFFLINE | typeof RECONNECTING): Rea
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     <View role="alert" aria-label="Connection" style={[styles.strip, { backgroundColor: colors[fill] }]}>
-      <Text variant="meta" bold center color={color}>
+      <Text variant="meta" bold center color={color} maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
     </View>

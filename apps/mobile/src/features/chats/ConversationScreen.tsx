@@ -1,67 +1,27 @@
 import type { Channel } from "@partners/contracts/chats";
-import { limits } from "@partners/contracts/limits";
 import { useQuery } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { type ReactElement, useDeferredValue, useEffect, useRef } from "react";
+import { type ReactElement, useEffect } from "react";
+import { useDrawn } from "../../platform/useDrawn";
 import { useCompany, useOnline, useSession } from "../../session";
-import { Banner, EmptyState, IconButton, Loading, QueryView, Screen } from "../../ui";
-import { Composer } from "../composer/Composer";
-import type { Draft } from "../composer/drafts";
+import { Banner, EmptyState, IconButton, isolate, joinFacts, Loading, QueryView, Screen } from "../../ui";
 import { useStartNow } from "../meetings/start-now";
 import { channelsQuery, readMarksQuery } from "./channels";
 import { ChatAvatar } from "./ChatAvatar";
+import { ChatComposer } from "./ChatComposer";
 import { entriesOf } from "./entries";
 import { type ChatPlace, forgetOlder, historyQuery, messagesOf } from "./history";
 import { MessageList } from "./MessageList";
-import { outboxOf, useOutbox } from "./outbox";
-import { StatusLine, TYPING_EVERY_MS } from "./StatusLine";
+import { useOutbox } from "./outbox";
+import { StatusLine } from "./StatusLine";
 import { useChatFace } from "./useChatFace";
 
 const GONE = "This chat is no longer available.";
-
-function ChatComposer({ channel, audience }: { channel: Channel; audience: string }): ReactElement {
-  const { id: channelId, companyId, teamId } = channel;
-  const session = useSession();
-  const senderCardId = useCompany().card.id;
-  const typedAt = useRef(-Infinity);
-
-  function onTyping(): void {
-    if (performance.now() - typedAt.current < TYPING_EVERY_MS) return;
-    typedAt.current = performance.now();
-    session.socket.send({ type: "typing", channelId });
-  }
-
-  function onSend(draft: Draft): Promise<void> {
-    typedAt.current = -Infinity;
-    const sentAt = new Date(session.socket.now()).toISOString();
-    return outboxOf(session).add({
-      ...draft,
-      clientId: randomUUID(),
-      companyId,
-      teamId,
-      channelId,
-      senderCardId,
-      sentAt,
-    });
-  }
-
-  return (
-    <Composer
-      target={{ companyId, teamId, name: `chat/${channelId}` }}
-      audience={audience}
-      label="Message"
-      maxLength={limits.messageText}
-      onSend={onSend}
-      onTyping={onTyping}
-    />
-  );
-}
 
 function Messages({ channel, name }: { channel: Channel; name: string }): ReactElement {
   const { id: channelId, companyId } = channel;
   const session = useSession();
   // What the device has is drawn before the server is asked.
-  const subscribed = useDeferredValue(true, false);
+  const subscribed = useDrawn();
   const history = useQuery({ ...historyQuery(session, { companyId, channelId }), subscribed });
   const marks = useQuery({ ...readMarksQuery(session, companyId, channelId), subscribed }).data;
   useEffect(() => () => forgetOlder(session, { companyId, channelId }), [session, companyId, channelId]);
@@ -76,7 +36,7 @@ function Messages({ channel, name }: { channel: Channel; name: string }): ReactE
         <MessageList channel={channel} entries={entries} marks={marks} />
       ) : (
         <QueryView query={history} missing={GONE}>
-          {() => <EmptyState icon="message-circle" message={`No messages yet. Say hello to ${name}.`} />}
+          {() => <EmptyState icon="message-circle" message={`No messages yet. Say hello to ${isolate(name)}.`} />}
         </QueryView>
       )}
       <StatusLine channel={channel} last={entries.at(-1)} marks={marks} />
@@ -92,7 +52,7 @@ function Conversation({ channel }: { channel: Channel }): ReactElement {
   return (
     <Screen
       title={face.name}
-      subtitle={face.title ? `${face.title} · ${company.name}` : company.name}
+      subtitle={joinFacts(face.title, company.name)}
       leading={<ChatAvatar face={face} size={30} />}
       actions={
         channel.readOnly ? null : (

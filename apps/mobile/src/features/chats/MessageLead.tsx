@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { space, themedStyles } from "../../theme";
-import { Avatar, formatDay, formatTime, Row, Text } from "../../ui";
+import { Avatar, formatDay, formatTime, Row, Text, useLargeType } from "../../ui";
 import { useCard } from "../cards/use-card";
 import type { Entry } from "./entries";
 
@@ -25,12 +25,13 @@ export function DayDivider({ at }: { at: string }): ReactElement {
 export function Heading({ entry }: { entry: Entry }): ReactElement {
   const styles = useStyles();
   const sender = useCard(entry.companyId, entry.senderCardId);
+  const large = useLargeType();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, large && styles.wrapped]}>
       <View style={styles.avatar}>
         <Avatar name={sender.displayName} url={sender.photoUrl} size={AVATAR} />
       </View>
-      <Text bold numberOfLines={1} color={sender.former ? "muted" : "text"} style={styles.name}>
+      <Text bold numberOfLines={1} color={sender.former ? "muted" : "text"} style={!large && styles.name}>
         {sender.displayName || " "}
       </Text>
       {sender.title ? (
@@ -48,7 +49,8 @@ export function Heading({ entry }: { entry: Entry }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   day: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
-  heading: { flexDirection: "row", alignItems: "baseline", gap: space.sm, marginTop: 5 },
+  heading: { flexDirection: "row", alignItems: "baseline", columnGap: space.sm, marginTop: 5 },
+  wrapped: { flexWrap: "wrap" },
   avatar: { position: "absolute", top: 2, left: -GUTTER },
   name: { flexShrink: 0, maxWidth: "65%" },
   title: { flexShrink: 1, minWidth: 0 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useCompany, useOnline, useSession } from "../../session";
 import { space } from "../../theme";
 import { Button, Capsule, List, type ListHandle, plural } from "../../ui";
-import { type Entry, isQueued, keyOfEntry, type Lead, leadOf, readersOf } from "./entries";
+import { type Entry, isQueued, isSent, keyOfEntry, type Lead, leadOf, readersOf } from "./entries";
 import { loadOlder } from "./history";
 import { MessageRow, ONE_LINE_HEIGHTS } from "./MessageRow";
 import { useMarkRead } from "./useMarkRead";
@@ -23,14 +23,15 @@ export function MessageList({ channel, entries, marks }: Props): ReactElement {
   const list = useRef<ListHandle>(null);
   const [atEnd, setAtEnd] = useState(true);
   const older = useMutation({
-    mutationFn: () => loadOlder(session, { companyId: channel.companyId, channelId: channel.id }),
+    mutationFn: (before: number) => loadOlder(session, { companyId: channel.companyId, channelId: channel.id }, before),
   });
-  const seqs = entries.flatMap((entry) => (isQueued(entry) ? [] : entry.seq));
-  const hasOlder = (seqs[0] ?? 1) > 1;
+  const oldest = entries.find(isSent)?.seq ?? 1;
+  const newest = entries.findLast(isSent)?.seq ?? 0;
+  const hasOlder = oldest > 1;
   // A row's heading depends on the message before it. Withholding the oldest keeps it from changing as pages arrive.
-  const withheld = hasOlder && seqs.length > 1 ? 1 : 0;
+  const withheld = hasOlder && newest > oldest ? 1 : 0;
   const leadAt = (index: number): Lead => leadOf(entries, index + withheld);
-  useMarkRead(channel, seqs.at(-1) ?? 0, atEnd);
+  useMarkRead(channel, newest, atEnd);
 
   const last = entries.at(-1);
   const justWritten = last && isQueued(last) ? last.position : 0;
@@ -56,7 +57,7 @@ export function MessageList({ channel, entries, marks }: Props): ReactElement {
         )}
         fromEnd={{
           onAtEndChange: setAtEnd,
-          onStartReached: () => hasOlder && !older.isPending && !older.isError && older.mutate(),
+          onStartReached: () => hasOlder && older.variables !== oldest && older.mutate(oldest),
         }}
         keyboardDismissMode="interactive"
       />
@@ -70,7 +71,7 @@ export function MessageList({ channel, entries, marks }: Props): ReactElement {
               kind="secondary"
               label="Load earlier messages"
               disabled={!online}
-              onPress={() => older.mutate()}
+              onPress={() => older.mutate(oldest)}
             />
           ) : null}
         </View>

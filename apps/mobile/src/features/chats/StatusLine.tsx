@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useCompany, useSession } from "../../session";
 import { space } from "../../theme";
-import { Row, Text } from "../../ui";
+import { isolate, Row, Text } from "../../ui";
 import { useCard } from "../cards/use-card";
 import { type Entry, isQueued, readersOf } from "./entries";
 
@@ -39,8 +39,8 @@ function useTypists(channelId: string): string[] {
 }
 
 function Typist({ companyId, cardId, others }: { companyId: string; cardId: string; others: number }): string {
-  const { displayName } = useCard(companyId, cardId);
-  return others > 0 ? `${displayName} and ${others} more are typing…` : `${displayName} is typing…`;
+  const name = isolate(useCard(companyId, cardId).displayName);
+  return others > 0 ? `${name} and ${others} more are typing…` : `${name} is typing…`;
 }
 
 function receiptOf(entry: Entry, readers: number, direct: boolean): string {

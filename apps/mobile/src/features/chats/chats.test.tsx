@@ -25,7 +25,7 @@ const aMessage = (seq, text, changes = {}) => ({
 const emit = (event) => act(() => standIn.bus.emit(event));
 const sends = () => standIn.bus.received.filter((event) => event.type === "message.send");
 
-test("a message notifies, is read on opening, redraws no other row, and a refused reply keeps its text", async () => {
+test("a message notifies, is read on opening, redraws no other row, and a refused reply can be retried", async () => {
   const company = aCompany("Acme", { teams: [{ id: "team", name: "Suppliers" }] });
   const history = [aMessage(1, "First")];
   const channel = {
@@ -79,4 +79,7 @@ test("a message notifies, is read on opening, redraws no other row, and a refuse
   emit({ type: "message.state", clientId: sends()[0].clientId, state: "failed", error });
   await screen.findByText("Failed to send. Chat not found");
   expect(await storedText()).toContain("My reply");
+  fireEvent.press(screen.getByText("Retry"));
+  await waitFor(() => expect(sends()).toEqual([sends()[0], sends()[0]]));
+  expect(screen.queryByText(/^Failed to send/)).toBeNull();
 });

@@ -9,6 +9,8 @@ const RUN_MS = 5 * 60 * 1000;
 
 export const isQueued = (entry: Entry): entry is QueuedMessage => "position" in entry;
 
+export const isSent = (entry: Entry): entry is Message => !isQueued(entry);
+
 /** The same before and after it is sent, so that its row stays in place. */
 export const keyOfEntry = ({ senderCardId, clientId }: Entry): string => `${senderCardId} ${clientId}`;
 

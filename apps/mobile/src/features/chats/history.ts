@@ -75,11 +75,11 @@ export const historyQuery = (session: Session, place: ChatPlace) =>
     structuralSharing: false,
   });
 
-export async function loadOlder(session: Session, place: ChatPlace): Promise<void> {
-  const oldest = cached(session, place)[0]?.seq;
+export async function loadOlder(session: Session, place: ChatPlace, oldest: number): Promise<void> {
   const older = await fetchPage(session, place.channelId, OLDER, oldest);
   const known = cached(session, place);
-  if (oldest && known[0]?.seq === oldest) session.queryClient.setQueryData(keyOf(place), merge(known, older));
+  if (known[0]?.seq === oldest)
+    session.queryClient.setQueryData(keyOf(place), historyOf([...older.reverse(), ...known]));
 }
 
 /** For a chat that is closing: it opens at its newest page next time. */

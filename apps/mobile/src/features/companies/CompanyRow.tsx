@@ -7,6 +7,7 @@ export function CompanyRow({ company, onPress }: { company: Company; onPress: ()
   const { name, logoUrl, card, unread, muted, liveMeetings } = company;
   return (
     <ListRow
+      compact
       title={name}
       subtitle={card.title ?? card.displayName}
       unread={unread > 0 && !muted}

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useSession } from "../../session";
-import { useDialogs } from "../../ui";
+import { isolate, useDialogs } from "../../ui";
 
 /** Says why a company has just vanished. */
 export function RemovalNotice(): null {
@@ -9,7 +9,7 @@ export function RemovalNotice(): null {
   useEffect(
     () =>
       socket.on("company.left", ({ removed, companyName }) => {
-        if (removed && !state.getState().sharingWith) toast(`${companyName} ended your membership.`);
+        if (removed && !state.getState().sharingWith) toast(`${isolate(companyName)} ended your membership.`);
       }),
     [socket, state, toast],
   );

@@ -2,7 +2,7 @@ import { messageOf } from "@partners/client/errors";
 import { fitsLength, hasVisibleCharacter } from "@partners/contracts/text";
 import { type ReactElement, useState } from "react";
 import { ScrollView, TextInput, View } from "react-native";
-import { composerInput, keepsFocus } from "../../platform/composer-input";
+import { aroundSend, composerInput } from "../../platform/composer-input";
 import { haptics } from "../../platform/haptics";
 import { radius, size, space, themedStyles, typeScale, useColors } from "../../theme";
 import { IconButton, Row, Stack, Text } from "../../ui";
@@ -105,7 +105,7 @@ export function Composer({
             style={[styles.input, platform.style]}
           />
         </View>
-        <View {...keepsFocus}>
+        <View {...aroundSend(send)}>
           <IconButton icon="send-horizontal" label="Send" fill="accent" disabled={!sendable} onPress={send} />
         </View>
       </Row>

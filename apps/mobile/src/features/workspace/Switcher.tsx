@@ -23,7 +23,7 @@ export function Switcher({ onClose, onEnterCode }: { onClose: () => void; onEnte
       aria-label="Your companies"
       style={[styles.panel, { borderTopWidth: top, paddingBottom: bottom }]}
     >
-      <Text role="heading" aria-level={2} variant="header" style={styles.title}>
+      <Text role="heading" aria-level={2} variant="header" maxFontSizeMultiplier={1.4} style={styles.title}>
         Your companies
       </Text>
       {filterBox}

@@ -60,5 +60,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: "transparent",
   },
   wideTab: { flexGrow: 0, paddingHorizontal: space.xxl },
-  selected: { borderBottomColor: colors.onHeader },
+  selected: { borderBottomColor: colors.onHeaderAccent },
 }));

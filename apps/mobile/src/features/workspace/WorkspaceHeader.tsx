@@ -14,7 +14,14 @@ export function WorkspaceHeader({ onSwitch }: { onSwitch?: () => void }): ReactE
   const title = (
     <>
       <Avatar name={name} url={logoUrl} size={30} />
-      <Text role="heading" variant="header" color="onHeader" numberOfLines={1} style={styles.name}>
+      <Text
+        role="heading"
+        variant="header"
+        color="onHeader"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
         {name}
       </Text>
     </>

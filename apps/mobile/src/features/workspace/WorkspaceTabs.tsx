@@ -1,12 +1,12 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, startTransition, useEffect, useState } from "react";
 import * as z from "zod";
 import { useAppNavigation } from "../../navigation";
 import { lazy, type WorkspaceTab, workspaceTabs } from "../../navigation/route";
-import { companyKey, useSession } from "../../session";
+import { companyKey, useCompany, useSession } from "../../session";
 import { TabBar } from "./TabBar";
 
-const Tabs = createMaterialTopTabNavigator();
+const Tabs = createMaterialTopTabNavigator<Record<WorkspaceTab, undefined>>();
 const Tab = z.enum(workspaceTabs);
 const lazyTab = lazy<{ companyId: string }>;
 
@@ -18,31 +18,34 @@ const tabs = {
 };
 export const workspaceScreens = Object.values(tabs).map(({ Content }) => Content);
 
+function TabScreen({ route }: { route: { name: WorkspaceTab } }): ReactElement {
+  const { Content } = tabs[route.name];
+  return <Content companyId={useCompany().id} />;
+}
+
 /** Opens on the tab that was asked for, or else on the one last used in this company. */
 export function WorkspaceTabs({ companyId, tab }: { companyId: string; tab?: WorkspaceTab }): ReactElement {
   const { queryClient } = useSession();
   const navigation = useAppNavigation();
   const lastTabKey = companyKey(companyId, "last-tab");
   const [first] = useState(() => Tab.safeParse(tab ?? queryClient.getQueryData(lastTabKey)).data ?? "posts");
-  const remember = (name: WorkspaceTab): void => {
-    queryClient.setQueryData(lastTabKey, name);
-    if (name !== (tab ?? first)) navigation.setParams({ tab: name });
-  };
+  const [open, setOpen] = useState(first);
+  useEffect(() => {
+    queryClient.setQueryData(companyKey(companyId, "last-tab"), open);
+    if (open !== (tab ?? first)) navigation.setParams({ tab: open });
+  }, [queryClient, navigation, companyId, open, tab, first]);
   return (
     <Tabs.Navigator
       initialRouteName={first}
       backBehavior="none"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ lazy: true, animationEnabled: false }}
+      // The address and the stored choice can wait until the tab is drawn.
+      screenListeners={({ route }) => ({ focus: () => startTransition(() => setOpen(route.name)) })}
     >
-      {workspaceTabs.map((name) => {
-        const { title, Content } = tabs[name];
-        return (
-          <Tabs.Screen key={name} name={name} options={{ title }} listeners={{ focus: () => remember(name) }}>
-            {() => <Content companyId={companyId} />}
-          </Tabs.Screen>
-        );
-      })}
+      {workspaceTabs.map((name) => (
+        <Tabs.Screen key={name} name={name} component={TabScreen} options={{ title: tabs[name].title }} />
+      ))}
     </Tabs.Navigator>
   );
 }
