@@ -1,3 +1,5 @@
+import { Unreachable } from "@partners/client/errors";
+import type { Query } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { device } from "../platform/device";
 import { refreshCompanies } from "./companies";
@@ -9,8 +11,6 @@ const RECHECK_MS = 4000;
 /** Keeps the socket up and the cache caught up, through changes of network and trips to the background. */
 export function connect(session: Session): void {
   const { socket, state, queryClient } = session;
-  const retryFailed = (): void =>
-    void queryClient.invalidateQueries({ predicate: (query) => query.state.status === "error" });
 
   socket.on("ready", () => {
     state.setState({ reachable: true, socketLost: false });
@@ -31,9 +31,10 @@ export function connect(session: Session): void {
   });
   // Requests can fail while the socket lives, and then no reconnection comes to end the outage.
   const recheck = setInterval(() => {
-    if (state.getState().reachable || !socket.connected) return;
-    refreshCompanies(session);
-    retryFailed();
+    if (!socket.connected) return;
+    if (!state.getState().reachable) refreshCompanies(session);
+    const predicate = (query: Query): boolean => query.state.error instanceof Unreachable;
+    void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
   }, RECHECK_MS);
 
   session.onEnd(() => {
