@@ -2,6 +2,7 @@ import type { OpenAPIHono } from "@hono/zod-openapi";
 import type { MiddlewareHandler } from "hono";
 import { authenticate } from "./accounts/access-tokens";
 import { limitBodiesExcept } from "./http/body-limits";
+import { compressJson } from "./http/compress";
 import { answerError } from "./http/faults";
 import { requireOwnOrigin } from "./http/origin";
 import { notFound, Refusal } from "./http/refusal";
@@ -21,6 +22,7 @@ export function createApp(publicUrl: string, timeRequests?: MiddlewareHandler): 
   const app = router();
   if (timeRequests) app.use(timeRequests);
   app.use(logRequests);
+  app.use(compressJson);
   app.use(securityHeaders(publicUrl));
   app.use(limitBodiesExcept(OWN_BODY_LIMIT));
   for (const feature of routers) app.route("/", feature as OpenAPIHono<Routing>);
