@@ -38,7 +38,7 @@ export function startDelivery(parts: Parts): void {
     deliveredSeq.set(channelId, last.seq);
     const frames = due.map((message) => JSON.stringify({ type: "message.new", message } satisfies ServerEvent));
     for (const userId of audience) {
-      for (const link of parts.hub.linksOf(userId)) link.sendFrames(frames);
+      for (const link of parts.hub.linksOf(userId)) for (const frame of frames) link.sendFrame(frame);
     }
   }
 

@@ -3,6 +3,7 @@ import type { Page } from "@partners/contracts/common";
 import { and, eq, sql } from "drizzle-orm";
 import * as z from "zod";
 import { detach } from "../attachments/carry";
+import { prepare, type Statement } from "../db/prepare";
 import { transact } from "../db/work";
 import { readCursor, toPage } from "../http/paging";
 import { forbidden, found } from "../http/refusal";
@@ -14,21 +15,17 @@ import { loadFiles, type MessageFields, messageView } from "./views";
 const Seq = z.int32();
 const AFTER_ALL = 2 ** 31 - 1;
 
-/** The rows come as one JSON value, which costs the server far less than decoding them field by field. */
-function historyQuery({ db }: Parts) {
+/** A channel that has no message in the range gives one row without an id. */
+function historyQuery({ db }: Parts): Statement<{ companyId: string } & (MessageFields | { id: null })> {
   // Sequence numbers have no gaps, so a range serves as the limit. A LIMIT parameter is planned anew on every call.
   const end = sql`least(${sql.placeholder("before")}::int, channels.last_seq + 1)::bigint`;
-  const rows = sql<MessageFields[] | null>`(
-    select json_agg(page) from (
-      select id, seq, sender_card_id "senderCardId", client_id "clientId", text, attachment_ids "attachmentIds", deleted,
-        to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') "sentAt"
-      from ${messages} where channel_id = channels.id and seq < ${end} and seq >= ${end} - ${sql.placeholder("limit")}
-      order by seq desc) page)`;
-  return db
-    .select({ companyId: channels.companyId, rows })
-    .from(channelMembers)
-    .innerJoin(channels, isOwnChannel)
-    .prepare("message_history");
+  const page = sql`
+    select company_id "companyId", messages.id, seq, sender_card_id "senderCardId", client_id "clientId", text,
+      attachment_ids "attachmentIds", deleted, to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') "sentAt"
+    from ${channelMembers} join ${channels} on ${isOwnChannel}
+    left join ${messages} on messages.channel_id = channels.id and seq < ${end} and seq >= ${end} - ${sql.placeholder("limit")}
+    order by seq desc`;
+  return prepare(db, "message_history", page);
 }
 
 /** Newest first. */
@@ -36,9 +33,9 @@ export async function messagesBefore(
   parts: Parts,
   range: { userId: string; channelId: string; before: number; limit: number },
 ): Promise<Message[]> {
-  const { companyId, rows } = found((await parts.once(historyQuery).execute(range))[0], "Chat");
-  const channel = { id: range.channelId, companyId };
-  const views = (rows ?? []).map((row) => messageView(row, channel));
+  const rows = await parts.once(historyQuery).execute(range);
+  const channel = { id: range.channelId, companyId: found(rows[0], "Chat").companyId };
+  const views = rows.filter((row) => row.id !== null).map((row) => messageView(row, channel));
   await loadFiles(parts, views);
   return views;
 }

@@ -3,6 +3,7 @@ import type { Message, MessageSend } from "@partners/contracts/chats";
 import { eq } from "drizzle-orm";
 import { attachTo } from "../attachments/carry";
 import { only } from "../db/columns";
+import type { Statement } from "../db/prepare";
 import { transact } from "../db/work";
 import { conflict, notFound } from "../http/refusal";
 import { ownCard } from "../memberships/access";
@@ -12,7 +13,7 @@ import { digest } from "../secrets";
 import { deliver, type Run } from "./delivery";
 import { messagesBefore } from "./history";
 import { channels } from "./schema";
-import { storeStatement, type Submission } from "./store";
+import { storeStatement, type Stored, type Submission } from "./store";
 import { messageView } from "./views";
 
 const BATCH_SIZE = 256;
@@ -24,12 +25,12 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-type Statement = ReturnType<typeof storeStatement>;
-type Outcome = Awaited<ReturnType<Statement["execute"]>>[number] & { message?: Message };
+type Outcome = Stored & { message?: Message };
 
-async function store(parts: Parts, statement: Statement, batch: Submission[]): Promise<Array<Outcome | undefined>> {
+async function store(parts: Parts, statement: Statement<Stored>, batch: Submission[]): Promise<Array<Outcome | undefined>> {
   const sentAt = parts.clock.now().toISOString();
-  const rows: Outcome[] = await statement.execute({ batch: JSON.stringify(batch), sentAt });
+  const byChannel = batch.toSorted((a, b) => Number(a.channelId > b.channelId) - Number(a.channelId < b.channelId));
+  const rows: Outcome[] = await statement.execute({ batch: JSON.stringify(byChannel), sentAt });
   const outcomes = new Map(rows.map((row) => [row.id, row]));
   return batch.map((submission) => {
     const outcome = outcomes.get(submission.id);
@@ -58,16 +59,12 @@ const storeWithFiles = (parts: Parts, submission: Submission): Promise<Array<Out
   });
 
 function runsOf(outcomes: Array<Outcome | undefined>): Run[] {
-  const runs = new Map<string, Run>();
-  for (const outcome of outcomes) {
-    if (!outcome?.message) continue;
-    const { channelId } = outcome.message;
-    const run = runs.get(channelId) ?? { channelId, messages: [], audience: [] };
-    runs.set(channelId, run);
-    run.messages.push(outcome.message);
-    if (outcome.audience) run.audience = outcome.audience;
-  }
-  return [...runs.values()];
+  const stored = outcomes.filter((outcome) => outcome !== undefined);
+  return [...Map.groupBy(stored, (outcome) => outcome.channelId)].map(([channelId, rows]) => ({
+    channelId,
+    messages: rows.flatMap((row) => row.message ?? []),
+    audience: rows.at(-1)?.audience ?? [],
+  })).filter((run) => run.messages.length > 0);
 }
 
 async function originalOf(parts: Parts, { userId, channelId }: Submission, outcome?: Outcome): Promise<Message> {
@@ -81,7 +78,7 @@ async function originalOf(parts: Parts, { userId, channelId }: Submission, outco
 /** Group commit: whatever queued during one commit goes into the next. */
 class Writer {
   readonly #queue: Waiting[] = [];
-  readonly #statement: Statement;
+  readonly #statement: Statement<Stored>;
   #writing: Promise<void> | undefined;
 
   constructor(private readonly parts: Parts) {
@@ -165,4 +162,6 @@ export async function sendMessage(parts: Parts, link: Link, frame: MessageSend):
     attachmentIds: frame.attachmentIds?.length ? frame.attachmentIds : null,
   });
   link.send({ type: "message.state", clientId, state: "sent", message });
+  // The sender is waiting, and so is served before the others.
+  link.flush();
 }

@@ -10,6 +10,7 @@ export interface Identity {
 /** One open socket of a signed-in person. */
 export class Link {
   readonly id: string = newId();
+  readonly #unsent: string[] = [];
   #last: Promise<unknown> | undefined;
 
   constructor(
@@ -22,18 +23,20 @@ export class Link {
     this.sendFrame(JSON.stringify(event));
   }
 
+  /** The frames of one turn of the event loop leave in one write, which costs far more than a frame does. */
   sendFrame(frame: string): void {
-    this.socket.send(frame);
+    if (this.#unsent.push(frame) === 1) setImmediate(() => this.flush());
   }
 
-  /** In one write to the network, which costs far more than a frame does. */
-  sendFrames(frames: readonly string[]): void {
+  flush(): void {
+    if (this.#unsent.length === 0) return;
     this.socket.cork(() => {
-      for (const frame of frames) this.socket.send(frame);
+      for (const frame of this.#unsent.splice(0)) this.socket.send(frame);
     });
   }
 
   close(code: number, reason: string): void {
+    this.flush();
     this.socket.close(code, reason);
   }
 
