@@ -14,7 +14,7 @@ import { loadKeys } from "./keys";
 import { createLog } from "./log";
 import { assembleParts, type Clock, type Parts } from "./parts";
 import { Hub } from "./realtime/hub";
-import { socketHandler, type SocketData } from "./realtime/socket";
+import { socketHandler, type SocketState } from "./realtime/socket";
 import type { Settings } from "./settings";
 import { openStorage } from "./storage/open";
 import { SetupError, setupStep } from "./system/setup-error";
@@ -39,7 +39,7 @@ export async function startServer(settings: Settings, overrides: { clock?: Clock
   const openPool = (url: string, size?: number): Database =>
     opened.adopt(connect(url, size), ({ client }) => client.end({ timeout: 5 })).db;
   const log = createLog(settings);
-  const server = opened.adopt(await listen<SocketData>(settings), (listening) => listening.stop(true));
+  const server = opened.adopt(await listen<SocketState>(settings), (listening) => listening.stop(true));
   const keys = await setupStep("Cannot use DATA_DIR", async () => {
     await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
     return loadKeys(settings);

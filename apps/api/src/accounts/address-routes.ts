@@ -1,6 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 import { Account, Address, AddressInput, SignInAddressInput, VerifyInput } from "@partners/contracts/accounts";
-import { answers, jsonBody, router } from "../http/router";
+import { answers, requiredJson, router } from "../http/router";
 import { changeSignInAddress, readAccount, removeAddress, requestVerification, verifyAddress } from "./addresses";
 import { asPerson } from "./guard";
 
@@ -25,7 +25,7 @@ export const addressRoutes = router()
       tags,
       summary: "Mail a link that verifies an address",
       ...asPerson,
-      request: { body: jsonBody(AddressInput) },
+      request: { body: requiredJson(AddressInput) },
       responses: answers(Account),
     }),
     async (c) => c.json(await requestVerification(c.env, c.var.userId, c.req.valid("json").email), 200),
@@ -37,7 +37,7 @@ export const addressRoutes = router()
       tags,
       summary: "Spend a mailed link, as the account that asked for it",
       ...asPerson,
-      request: { body: jsonBody(VerifyInput) },
+      request: { body: requiredJson(VerifyInput) },
       responses: answers(Address),
     }),
     async (c) => c.json(await verifyAddress(c.env, c.var.userId, c.req.valid("json").token), 200),
@@ -49,7 +49,7 @@ export const addressRoutes = router()
       tags,
       summary: "Give up an address other than the sign-in address",
       ...asPerson,
-      request: { body: jsonBody(AddressInput) },
+      request: { body: requiredJson(AddressInput) },
       responses: answers(Account),
     }),
     async (c) => c.json(await removeAddress(c.env, c.var.userId, c.req.valid("json").email), 200),
@@ -61,7 +61,7 @@ export const addressRoutes = router()
       tags,
       summary: "Sign in with another of your verified addresses from now on",
       ...asPerson,
-      request: { body: jsonBody(SignInAddressInput) },
+      request: { body: requiredJson(SignInAddressInput) },
       responses: answers(Account),
     }),
     async (c) => c.json(await changeSignInAddress(c.env, c.var.userId, c.req.valid("json")), 200),

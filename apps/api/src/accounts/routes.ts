@@ -1,6 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 import { RefreshInput, SignInInput, SignUpInput, Tokens } from "@partners/contracts/accounts";
-import { answers, answersNothing, jsonBody, optionalJsonBody, router } from "../http/router";
+import { answers, answersNothing, requiredJson, optionalJson, router } from "../http/router";
 import { signedOut } from "./access-tokens";
 import { asPerson } from "./guard";
 import { forgetRefreshCookie, handOver, refreshCookie } from "./refresh-cookie";
@@ -17,7 +17,7 @@ export const accountRoutes = router()
       tags,
       summary: "Create an account and sign in",
       security: [],
-      request: { body: jsonBody(SignUpInput) },
+      request: { body: requiredJson(SignUpInput) },
       responses: answers(Tokens),
     }),
     async (c) => {
@@ -32,7 +32,7 @@ export const accountRoutes = router()
       tags,
       summary: "Sign in",
       security: [],
-      request: { body: jsonBody(SignInInput) },
+      request: { body: requiredJson(SignInInput) },
       responses: answers(Tokens),
     }),
     async (c) => {
@@ -47,7 +47,7 @@ export const accountRoutes = router()
       tags,
       summary: "Get new tokens. The old refresh token stays good until its successor is used",
       security: [],
-      request: { body: optionalJsonBody(RefreshInput) },
+      request: { body: optionalJson(RefreshInput) },
       responses: answers(Tokens),
     }),
     async (c) => {
@@ -64,7 +64,7 @@ export const accountRoutes = router()
       tags,
       summary: "End the session of a refresh token",
       security: [],
-      request: { body: optionalJsonBody(RefreshInput) },
+      request: { body: optionalJson(RefreshInput) },
       responses: answersNothing,
     }),
     async (c) => {

@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { AddressInput, Device, PasswordChangeInput, PasswordResetInput, ResetLink } from "@partners/contracts/accounts";
 import { pageOf, PageQuery } from "@partners/contracts/common";
 import { asOperator } from "../hosts/guard";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { listDevices, signOutDevice, signOutOtherDevices } from "./devices";
 import { asPerson } from "./guard";
 import { changePassword, issueResetLink, mailResetLink, resetPassword } from "./password-changes";
@@ -17,7 +17,7 @@ export const securityRoutes = router()
       tags,
       summary: "Change the password, and sign out every other device",
       ...asPerson,
-      request: { body: jsonBody(PasswordChangeInput) },
+      request: { body: requiredJson(PasswordChangeInput) },
       responses: answersNothing,
     }),
     async (c) => {
@@ -32,7 +32,7 @@ export const securityRoutes = router()
       tags,
       summary: "Mail a reset link, if an account signs in with this address",
       security: [],
-      request: { body: jsonBody(AddressInput) },
+      request: { body: requiredJson(AddressInput) },
       responses: answersNothing,
     }),
     async (c) => {
@@ -47,7 +47,7 @@ export const securityRoutes = router()
       tags,
       summary: "Choose a new password with a reset link, and sign out every device",
       security: [],
-      request: { body: jsonBody(PasswordResetInput) },
+      request: { body: requiredJson(PasswordResetInput) },
       responses: answersNothing,
     }),
     async (c) => {
@@ -62,7 +62,7 @@ export const securityRoutes = router()
       tags,
       summary: "Issue a reset link for a person who cannot receive mail",
       ...asOperator,
-      request: { body: jsonBody(AddressInput) },
+      request: { body: requiredJson(AddressInput) },
       responses: answers(ResetLink),
     }),
     async (c) => c.json(await issueResetLink(c.env, c.req.valid("json").email), 200),

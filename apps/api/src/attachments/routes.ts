@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { Attachment, Download, Upload, UploadInput } from "@partners/contracts/attachments";
 import * as z from "zod";
 import { asPerson } from "../accounts/guard";
-import { answers, answersFile, bytesBody, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersFile, bytesBody, IdParam, requiredJson, router } from "../http/router";
 import { describeDownload, serveDownload, serveThumbnail } from "./downloads";
 import { receiveUpload, startUpload } from "./uploads";
 
@@ -17,7 +17,7 @@ export const attachmentRoutes = router()
       tags,
       summary: "Start an upload",
       ...asPerson,
-      request: { body: jsonBody(UploadInput) },
+      request: { body: requiredJson(UploadInput) },
       responses: answers(Upload),
     }),
     async (c) => c.json(await startUpload(c.env, c.var.userId, c.req.valid("json")), 200),

@@ -5,7 +5,7 @@ import { pageOf } from "@partners/contracts/common";
 import { limits } from "@partners/contracts/limits";
 import { asPerson } from "../accounts/guard";
 import { readBytes } from "../http/body-limits";
-import { answers, bytesBody, IdParam, jsonBody, router } from "../http/router";
+import { answers, bytesBody, IdParam, requiredJson, router } from "../http/router";
 import { listMembers } from "./members";
 import { saveCard, setPhoto } from "./service";
 
@@ -19,7 +19,7 @@ export const cardRoutes = router()
       tags,
       summary: "Save your card. The first one, after accepting an invitation, makes you a member",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(CardInput) },
+      request: { params: IdParam, body: requiredJson(CardInput) },
       responses: answers(ProfileCard),
     }),
     async (c) => c.json(await saveCard(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),

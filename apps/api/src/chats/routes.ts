@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { Channel, DirectChannelInput, HistoryQuery, Message, ReadMark } from "@partners/contracts/chats";
 import { pageOf, PageQuery } from "@partners/contracts/common";
 import { asPerson } from "../accounts/guard";
-import { answers, IdParam, jsonBody, router } from "../http/router";
+import { answers, IdParam, requiredJson, router } from "../http/router";
 import { listChannels, openDirectChannel } from "./channels";
 import { deleteMessage, listMessages } from "./history";
 import { listReadMarks } from "./marks";
@@ -29,7 +29,7 @@ export const chatRoutes = router()
       tags,
       summary: "Open the direct chat with a card that shares a team with you",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(DirectChannelInput) },
+      request: { params: IdParam, body: requiredJson(DirectChannelInput) },
       responses: answers(Channel),
     }),
     async (c) =>

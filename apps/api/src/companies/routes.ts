@@ -4,7 +4,7 @@ import { Company, MembershipInput } from "@partners/contracts/companies";
 import { limits } from "@partners/contracts/limits";
 import { Team } from "@partners/contracts/teams";
 import { asPerson } from "../accounts/guard";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { isInTeam, ownCard } from "../memberships/access";
 import { listTeams } from "../teams/listing";
 import { teams } from "../teams/schema";
@@ -60,7 +60,7 @@ export const companyRoutes = router()
       tags,
       summary: "Mute a company, or turn its meeting mail off",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(MembershipInput) },
+      request: { params: IdParam, body: requiredJson(MembershipInput) },
       responses: answers(Company),
     }),
     async (c) => c.json(await changeMembership(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),

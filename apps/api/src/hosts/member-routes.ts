@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { pageOf } from "@partners/contracts/common";
 import { CardIdsInput, HostMember, HostMemberQuery, MemberChange } from "@partners/contracts/hosts";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { asHost } from "./guard";
 import { changeMember, getMember, listAllMembers, removeMembers } from "./members";
 
@@ -39,7 +39,7 @@ export const hostMemberRoutes = router()
       tags,
       summary: "Set a member's party kind, staff badge or the end of their access",
       ...asHost,
-      request: { params: IdParam, body: jsonBody(MemberChange) },
+      request: { params: IdParam, body: requiredJson(MemberChange) },
       responses: answers(HostMember),
     }),
     async (c) => c.json(await changeMember(c.env, c.var.host, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -66,7 +66,7 @@ export const hostMemberRoutes = router()
       tags,
       summary: "Remove several members from the company",
       ...asHost,
-      request: { body: jsonBody(CardIdsInput) },
+      request: { body: requiredJson(CardIdsInput) },
       responses: answersNothing,
     }),
     async (c) => {

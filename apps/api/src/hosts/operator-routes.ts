@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { pageOf, PageQuery } from "@partners/contracts/common";
 import { CompanyInput, CompanyProfile } from "@partners/contracts/companies";
 import { KeyInput, NewCompany, NewCompanyKey } from "@partners/contracts/hosts";
-import { answers, IdParam, jsonBody, router } from "../http/router";
+import { answers, IdParam, requiredJson, router } from "../http/router";
 import { createCompany, listAllCompanies, replaceLostKey } from "./company";
 import { asOperator } from "./guard";
 
@@ -16,7 +16,7 @@ export const operatorRoutes = router()
       tags,
       summary: "Create a company and its first key",
       ...asOperator,
-      request: { body: jsonBody(CompanyInput) },
+      request: { body: requiredJson(CompanyInput) },
       responses: answers(NewCompany),
     }),
     async (c) => c.json(await createCompany(c.env, c.req.valid("json").name), 200),
@@ -40,7 +40,7 @@ export const operatorRoutes = router()
       tags,
       summary: "Make a key for a company that has lost its own",
       ...asOperator,
-      request: { params: IdParam, body: jsonBody(KeyInput) },
+      request: { params: IdParam, body: requiredJson(KeyInput) },
       responses: answers(NewCompanyKey),
     }),
     async (c) => c.json(await replaceLostKey(c.env, c.req.valid("param").id, c.req.valid("json").name), 200),

@@ -4,7 +4,7 @@ import { CompanyInput, CompanyProfile } from "@partners/contracts/companies";
 import { CompanyKey, KeyInput, NewCompanyKey } from "@partners/contracts/hosts";
 import { limits } from "@partners/contracts/limits";
 import { readBytes } from "../http/body-limits";
-import { answers, answersNothing, bytesBody, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, bytesBody, IdParam, requiredJson, router } from "../http/router";
 import { getProfile, renameCompany, setLogo } from "./company";
 import { asHost } from "./guard";
 import { createKey, listKeys, revokeKey, rotateKey } from "./keys";
@@ -30,7 +30,7 @@ export const hostRoutes = router()
       tags,
       summary: "Rename your company",
       ...asHost,
-      request: { body: jsonBody(CompanyInput) },
+      request: { body: requiredJson(CompanyInput) },
       responses: answers(CompanyProfile),
     }),
     async (c) => c.json(await renameCompany(c.env, c.var.host, c.req.valid("json").name), 200),
@@ -76,7 +76,7 @@ export const hostRoutes = router()
       tags,
       summary: "Make another key",
       ...asHost,
-      request: { body: jsonBody(KeyInput) },
+      request: { body: requiredJson(KeyInput) },
       responses: answers(NewCompanyKey),
     }),
     async (c) => c.json(await createKey(c.env, c.var.host, c.req.valid("json").name), 200),

@@ -26,10 +26,10 @@ export const IdParam = z.object({ id: Id });
 
 const json = <Schema extends z.ZodType>(schema: Schema) => ({ "application/json": { schema } });
 
-export const jsonBody = <Schema extends z.ZodType>(schema: Schema) => ({ required: true, content: json(schema) });
+export const requiredJson = <Schema extends z.ZodType>(schema: Schema) => ({ required: true, content: json(schema) });
 
 /** For a body whose fields are all optional, so that it may be left out. */
-export const optionalJsonBody = <Schema extends z.ZodType>(schema: Schema) => ({ content: json(schema) });
+export const optionalJson = <Schema extends z.ZodType>(schema: Schema) => ({ content: json(schema) });
 
 export const bytesBody = (description: string) => ({
   description,

@@ -11,7 +11,7 @@ import {
 } from "@partners/contracts/host-invitations";
 import { asHost } from "../hosts/guard";
 import { limitBody } from "../http/body-limits";
-import { answers, answersFile, IdParam, jsonBody, optionalJsonBody, router } from "../http/router";
+import { answers, answersFile, IdParam, requiredJson, optionalJson, router } from "../http/router";
 import { importList } from "./importing";
 import { createInvitation } from "./issuing";
 import { extend, getIssued, listIssued, reissue, resend, withdraw } from "./managing";
@@ -34,7 +34,7 @@ export const hostInvitationRoutes = router()
       summary: "Invite somebody to teams",
       ...asHost,
       parameters: [idempotencyKey],
-      request: { body: jsonBody(InvitationInput) },
+      request: { body: requiredJson(InvitationInput) },
       responses: answers(HostInvitation),
     }),
     async (c) =>
@@ -48,7 +48,7 @@ export const hostInvitationRoutes = router()
       summary: "Invite a list: all of it or, if a row is bad, none. Safe to repeat",
       security: asHost.security,
       middleware: [asHost.middleware, limitBody("A list", invitationLimits.importBytes)] as const,
-      request: { body: jsonBody(ImportInput) },
+      request: { body: requiredJson(ImportInput) },
       responses: answers(ImportReport),
     }),
     async (c) => c.json(await importList(c.env, c.var.host, c.req.valid("json")), 200),
@@ -96,7 +96,7 @@ export const hostInvitationRoutes = router()
       tags,
       summary: "Give an invitation a new code and term, and kill the old code",
       ...asHost,
-      request: { params: IdParam, body: optionalJsonBody(ExpiryInput) },
+      request: { params: IdParam, body: optionalJson(ExpiryInput) },
       responses: answers(HostInvitation),
     }),
     async (c) => c.json(await reissue(c.env, c.var.host, c.req.valid("param").id, c.req.valid("json").expiresAt), 200),
@@ -108,7 +108,7 @@ export const hostInvitationRoutes = router()
       tags,
       summary: "Give an unanswered invitation a new term, with the same code",
       ...asHost,
-      request: { params: IdParam, body: optionalJsonBody(ExpiryInput) },
+      request: { params: IdParam, body: optionalJson(ExpiryInput) },
       responses: answers(HostInvitation),
     }),
     async (c) => c.json(await extend(c.env, c.var.host, c.req.valid("param").id, c.req.valid("json").expiresAt), 200),

@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { pageOf, PageQuery } from "@partners/contracts/common";
 import { Invitation, RedeemInput } from "@partners/contracts/invitations";
 import { asPerson } from "../accounts/guard";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { accept, askForRenewal, decline, getReceived, hide, listReceived, redeem } from "./answering";
 
 const tags = ["Invitations"];
@@ -27,7 +27,7 @@ export const invitationRoutes = router()
       tags,
       summary: "Look up a code or link. This spends nothing",
       ...asPerson,
-      request: { body: jsonBody(RedeemInput) },
+      request: { body: requiredJson(RedeemInput) },
       responses: answers(Invitation),
     }),
     async (c) => c.json(await redeem(c.env, c.var.userId, c.req.valid("json").code, c.env.addressOf(c.req.raw)), 200),

@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { Id } from "@partners/contracts/common";
 import { Admission, LeaveInput } from "@partners/contracts/meeting-room";
 import { asPerson } from "../accounts/guard";
-import { answers, answersNothing, IdParam, optionalJsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, optionalJson, router } from "../http/router";
 import { joinMeeting, leaveMeeting, muteSeat, removeSeat } from "./room";
 
 const tags = ["Meetings"];
@@ -28,7 +28,7 @@ export const roomRoutes = router()
       tags,
       summary: "Give up your seat",
       ...asPerson,
-      request: { params: IdParam, body: optionalJsonBody(LeaveInput) },
+      request: { params: IdParam, body: optionalJson(LeaveInput) },
       responses: answersNothing,
     }),
     async (c) => {

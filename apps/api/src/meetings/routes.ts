@@ -3,7 +3,7 @@ import { pageOf } from "@partners/contracts/common";
 import { Answer, CancelQuery, Meeting, MeetingChange, MeetingInput, MeetingQuery } from "@partners/contracts/meetings";
 import * as z from "zod";
 import { asPerson } from "../accounts/guard";
-import { answers, answersFile, IdParam, jsonBody, optionalJsonBody, router } from "../http/router";
+import { answers, answersFile, IdParam, requiredJson, optionalJson, router } from "../http/router";
 import { calendarFile } from "./calendar";
 import { cancelMeeting } from "./cancelling";
 import { getMeeting, listMeetings } from "./listing";
@@ -47,7 +47,7 @@ export const meetingRoutes = router()
       tags,
       summary: "Schedule a meeting or, without a start, start one now. Without invitees the whole team is invited",
       ...asPerson,
-      request: { params: IdParam, body: optionalJsonBody(MeetingInput) },
+      request: { params: IdParam, body: optionalJson(MeetingInput) },
       responses: answers(Meeting),
     }),
     async (c) => c.json(await createMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -71,7 +71,7 @@ export const meetingRoutes = router()
       tags,
       summary: "Change or extend a meeting that you host",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(MeetingChange) },
+      request: { params: IdParam, body: requiredJson(MeetingChange) },
       responses: answers(Meeting),
     }),
     async (c) => c.json(await editMeeting(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -96,7 +96,7 @@ export const meetingRoutes = router()
       tags,
       summary: "Say whether you will come",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(z.object({ answer: Answer })) },
+      request: { params: IdParam, body: requiredJson(z.object({ answer: Answer })) },
       responses: answers(Meeting),
     }),
     async (c) =>

@@ -11,7 +11,7 @@ import {
   TopicReadInput,
 } from "@partners/contracts/posts";
 import { asPerson } from "../accounts/guard";
-import { answers, answersNothing, IdParam, jsonBody, optionalJsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, optionalJson, router } from "../http/router";
 import { createReply, deleteReply, editReply, listReplies } from "./replies";
 import { createTopic, deleteTopic, editTopic, getTopic, listTopics } from "./topics";
 import { markRead } from "./unread";
@@ -38,7 +38,7 @@ export const postRoutes = router()
       tags,
       summary: "Start a topic",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(TopicInput) },
+      request: { params: IdParam, body: requiredJson(TopicInput) },
       responses: answers(Topic),
     }),
     async (c) => c.json(await createTopic(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -62,7 +62,7 @@ export const postRoutes = router()
       tags,
       summary: "Edit your topic",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(TopicChange) },
+      request: { params: IdParam, body: requiredJson(TopicChange) },
       responses: answers(Topic),
     }),
     async (c) => c.json(await editTopic(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -98,7 +98,7 @@ export const postRoutes = router()
       tags,
       summary: "Reply",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(ReplyInput) },
+      request: { params: IdParam, body: requiredJson(ReplyInput) },
       responses: answers(Reply),
     }),
     async (c) => c.json(await createReply(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -110,7 +110,7 @@ export const postRoutes = router()
       tags,
       summary: "Edit your reply",
       ...asPerson,
-      request: { params: IdParam, body: jsonBody(ReplyChange) },
+      request: { params: IdParam, body: requiredJson(ReplyChange) },
       responses: answers(Reply),
     }),
     async (c) => c.json(await editReply(c.env, c.var.userId, c.req.valid("param").id, c.req.valid("json")), 200),
@@ -134,7 +134,7 @@ export const postRoutes = router()
       tags,
       summary: "Mark a topic as read",
       ...asPerson,
-      request: { params: IdParam, body: optionalJsonBody(TopicReadInput) },
+      request: { params: IdParam, body: optionalJson(TopicReadInput) },
       responses: answersNothing,
     }),
     async (c) => {

@@ -5,7 +5,7 @@ import type { Parts } from "../parts";
 import { frameDispatcher, type SocketHandlers } from "./frames";
 import { Link, type Identity } from "./link";
 
-export interface SocketData extends Identity {
+export interface SocketState extends Identity {
   link?: Link;
   /** A token bucket: a reconnecting device may replay a burst of queued messages and strokes. */
   allowance?: number;
@@ -16,7 +16,7 @@ const FRAME_BURST = 3000;
 const FRAMES_PER_SECOND = 100;
 const UNREAD_BYTES = 4 * 1024 * 1024;
 
-function takeAllowance(data: SocketData): boolean {
+function takeAllowance(data: SocketState): boolean {
   const now = performance.now();
   const refill = ((now - (data.refilledAt ?? now)) / 1000) * FRAMES_PER_SECOND;
   const allowance = Math.min(FRAME_BURST, (data.allowance ?? FRAME_BURST) + refill);
@@ -25,7 +25,7 @@ function takeAllowance(data: SocketData): boolean {
   return allowance >= 1;
 }
 
-export function socketHandler(parts: Parts, features: readonly SocketHandlers[]): WebSocketHandler<SocketData> {
+export function socketHandler(parts: Parts, features: readonly SocketHandlers[]): WebSocketHandler<SocketState> {
   const dispatch = frameDispatcher(parts, features);
   const limited = parts.settings.RATE_LIMITS === "on";
   return {

@@ -4,7 +4,7 @@ import { CardIdsInput } from "@partners/contracts/hosts";
 import { Team, TeamInput } from "@partners/contracts/teams";
 import * as z from "zod";
 import { asHost } from "../hosts/guard";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { addTeamMembers, createTeam, deleteTeam, getTeam, removeTeamMembers, renameTeam } from "./hosting";
 import { listTeams } from "./listing";
 
@@ -32,7 +32,7 @@ export const hostTeamRoutes = router()
       tags,
       summary: "Create a team",
       ...asHost,
-      request: { body: jsonBody(TeamInput) },
+      request: { body: requiredJson(TeamInput) },
       responses: answers(Team),
     }),
     async (c) => c.json(await createTeam(c.env, c.var.host, c.req.valid("json").name), 200),
@@ -56,7 +56,7 @@ export const hostTeamRoutes = router()
       tags,
       summary: "Rename a team",
       ...asHost,
-      request: { params: IdParam, body: jsonBody(TeamInput) },
+      request: { params: IdParam, body: requiredJson(TeamInput) },
       responses: answers(Team),
     }),
     async (c) => c.json(await renameTeam(c.env, c.var.host, c.req.valid("param").id, c.req.valid("json").name), 200),
@@ -83,7 +83,7 @@ export const hostTeamRoutes = router()
       tags,
       summary: "Add members of the company to a team",
       ...asHost,
-      request: { params: IdParam, body: jsonBody(CardIdsInput) },
+      request: { params: IdParam, body: requiredJson(CardIdsInput) },
       responses: answers(Team),
     }),
     async (c) =>
@@ -96,7 +96,7 @@ export const hostTeamRoutes = router()
       tags,
       summary: "Remove several members from a team",
       ...asHost,
-      request: { params: IdParam, body: jsonBody(CardIdsInput) },
+      request: { params: IdParam, body: requiredJson(CardIdsInput) },
       responses: answers(Team),
     }),
     async (c) =>

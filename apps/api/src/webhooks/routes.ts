@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { pageOf } from "@partners/contracts/common";
 import { NewWebhook, Webhook, WebhookInput } from "@partners/contracts/hosts";
 import { asHost } from "../hosts/guard";
-import { answers, answersNothing, IdParam, jsonBody, router } from "../http/router";
+import { answers, answersNothing, IdParam, requiredJson, router } from "../http/router";
 import { addWebhook, listWebhooks, removeWebhook } from "./service";
 
 const tags = ["Host: webhooks"];
@@ -26,7 +26,7 @@ export const webhookRoutes = router()
       tags,
       summary: "Have events posted to a URL, signed as Standard Webhooks",
       ...asHost,
-      request: { body: jsonBody(WebhookInput) },
+      request: { body: requiredJson(WebhookInput) },
       responses: answers(NewWebhook),
     }),
     async (c) => c.json(await addWebhook(c.env, c.var.host, c.req.valid("json")), 200),
