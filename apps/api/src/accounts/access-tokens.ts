@@ -1,12 +1,12 @@
 import { closeCodes } from "@partners/contracts/events";
 import { eq } from "drizzle-orm";
-import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import * as z from "zod";
 import { Refusal } from "../http/refusal";
 import type { Parts } from "../parts";
 import type { Signal } from "../realtime/hub";
 import type { Identity } from "../realtime/link";
+import { readToken, signToken, type Signer } from "../tokens";
 import { sessions } from "./schema";
 
 export const ACCESS_SECONDS = 15 * 60;
@@ -19,13 +19,8 @@ export const sessionEnded: Signal<Identity> = {
 
 export const signedOut = (): Refusal => new Refusal(401, "unauthorized", "Sign in again");
 
-export const signAccessToken = ({ keys, clock }: Pick<Parts, "keys" | "clock">, sessionId: string): Promise<string> =>
-  new SignJWT()
-    .setProtectedHeader({ alg: "HS256" })
-    .setSubject(sessionId)
-    .setAudience(AUDIENCE)
-    .setExpirationTime(new Date(clock.now().getTime() + ACCESS_SECONDS * 1000))
-    .sign(keys.signing);
+export const signAccessToken = (parts: Signer, sessionId: string): Promise<string> =>
+  signToken(parts, AUDIENCE, { sub: sessionId }, ACCESS_SECONDS);
 
 /** Checked tokens are remembered, so that a request costs no signature check and no query. */
 export function tokenMemory({ hub }: Parts) {
@@ -46,11 +41,10 @@ export function tokenMemory({ hub }: Parts) {
   return { checked, ended };
 }
 
-async function checkToken({ db, keys, clock }: Parts, token: string): Promise<Identity & { expiresAt: number }> {
-  const options = { algorithms: ["HS256"], audience: AUDIENCE, currentDate: clock.now() };
-  const claims = (await jwtVerify(token, keys.signing, options).catch(() => undefined))?.payload;
+async function checkToken(parts: Parts, token: string): Promise<Identity & { expiresAt: number }> {
+  const claims = await readToken(parts, AUDIENCE, token);
   if (!claims?.sub || !claims.exp) throw signedOut();
-  const [session] = await db.select({ userId: sessions.userId }).from(sessions).where(eq(sessions.id, claims.sub));
+  const [session] = await parts.db.select({ userId: sessions.userId }).from(sessions).where(eq(sessions.id, claims.sub));
   if (!session) throw signedOut();
   return { userId: session.userId, sessionId: claims.sub, expiresAt: claims.exp * 1000 };
 }
