@@ -34,6 +34,50 @@ test("a retry is answered with the original, and 'ok' typed twice is two message
   expect(socket.ofType("message.new")).toHaveLength(2);
 });
 
+test("a burst over several chats, ending in retries and a stranger's message, numbers and delivers each chat's own", async () => {
+  const { host, team, ann, bob } = await teamChat(server);
+  await Promise.all(
+    upTo(3).map(async (n) =>
+      host.post(`/host/teams/${(await host.team(`Team ${n}`)).id}/members`, { cardIds: [ann.card.id, bob.card.id] }),
+    ),
+  );
+  const chats = await ann.list(`/companies/${host.id}/channels`);
+  const stranger = await host.member("Cy Dunn", [await host.team(`Not ${team.name}`)]);
+  const [writer, reader, outsider] = [await ann.connect(), await bob.connect(), await stranger.connect()];
+  const firsts = chats.map(({ id }) => ({ clientId: crypto.randomUUID(), channelId: id, text: "1" }));
+  await Promise.all(firsts.map((frame) => sendFrame(writer, frame)));
+  await Promise.all([
+    ...[2, 3, 4].flatMap((n) => chats.map((chat) => say(writer, chat, String(n)))),
+    ...firsts.map((frame) => sendFrame(writer, frame)),
+    ...chats.map(({ id }) => sendFrame(outsider, { channelId: id, text: "no" })),
+  ]);
+  await reader.settle();
+  expect(chats).toHaveLength(4);
+  for (const chat of chats) {
+    const heard = reader.ofType("message.new").flatMap(({ message }) => (message.channelId === chat.id ? message : []));
+    expect(heard.map(({ seq, text }) => [seq, text])).toEqual(upTo(4).map((n) => [n, String(n)]));
+    expect((await say(writer, chat, "5")).seq).toBe(5);
+  }
+  expect(outsider.ofType("message.new")).toEqual([]);
+});
+
+test("a page of history is gzipped only for a caller that accepts it", async () => {
+  const { ann, channel } = await teamChat(server);
+  const socket = await ann.connect();
+  const sent = await Promise.all(upTo(10).map((n) => say(socket, channel, `報價 ${n}`)));
+  for (const [accepted, expected] of [
+    ["br, gzip", "gzip"],
+    ["gzip;q=0", null],
+    ["identity", null],
+  ]) {
+    const headers = { authorization: `Bearer ${ann.token}`, "accept-encoding": accepted };
+    const response = await fetch(`${server.url}/channels/${channel.id}/messages`, { headers });
+    expect(response.headers.get("content-encoding")).toBe(expected);
+    expect(response.headers.get("cache-control")).toBe("no-store");
+    expect((await response.json()).items).toEqual(sent.toReversed());
+  }
+});
+
 test("a bad message fails alone, with its cause", async () => {
   const { ann, channel } = await teamChat(server);
   const socket = await ann.connect();

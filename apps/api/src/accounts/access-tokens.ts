@@ -44,7 +44,10 @@ export function tokenMemory({ hub }: Parts) {
 async function checkToken(parts: Parts, token: string): Promise<Identity & { expiresAt: number }> {
   const claims = await readToken(parts, AUDIENCE, token);
   if (!claims?.sub || !claims.exp) throw signedOut();
-  const [session] = await parts.db.select({ userId: sessions.userId }).from(sessions).where(eq(sessions.id, claims.sub));
+  const [session] = await parts.db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.id, claims.sub));
   if (!session) throw signedOut();
   return { userId: session.userId, sessionId: claims.sub, expiresAt: claims.exp * 1000 };
 }

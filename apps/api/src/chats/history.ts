@@ -1,7 +1,6 @@
 import type { HistoryQuery, Message } from "@partners/contracts/chats";
-import type { Page } from "@partners/contracts/common";
+import { Seq, type Page } from "@partners/contracts/common";
 import { and, eq, sql } from "drizzle-orm";
-import * as z from "zod";
 import { detach } from "../attachments/carry";
 import { prepare, type Statement } from "../db/prepare";
 import { transact } from "../db/work";
@@ -12,7 +11,6 @@ import { isOwnChannel, ownChannel } from "./access";
 import { channelMembers, channels, messages } from "./schema";
 import { loadFiles, type MessageFields, messageView } from "./views";
 
-const Seq = z.int32();
 const AFTER_ALL = 2 ** 31 - 1;
 
 /** A channel that has no message in the range gives one row without an id. */

@@ -27,7 +27,11 @@ interface Waiting {
 
 type Outcome = Stored & { message?: Message };
 
-async function store(parts: Parts, statement: Statement<Stored>, batch: Submission[]): Promise<Array<Outcome | undefined>> {
+async function store(
+  parts: Parts,
+  statement: Statement<Stored>,
+  batch: Submission[],
+): Promise<Array<Outcome | undefined>> {
   const sentAt = parts.clock.now().toISOString();
   const byChannel = batch.toSorted((a, b) => Number(a.channelId > b.channelId) - Number(a.channelId < b.channelId));
   const rows: Outcome[] = await statement.execute({ batch: JSON.stringify(byChannel), sentAt });
@@ -60,11 +64,13 @@ const storeWithFiles = (parts: Parts, submission: Submission): Promise<Array<Out
 
 function runsOf(outcomes: Array<Outcome | undefined>): Run[] {
   const stored = outcomes.filter((outcome) => outcome !== undefined);
-  return [...Map.groupBy(stored, (outcome) => outcome.channelId)].map(([channelId, rows]) => ({
-    channelId,
-    messages: rows.flatMap((row) => row.message ?? []),
-    audience: rows.at(-1)?.audience ?? [],
-  })).filter((run) => run.messages.length > 0);
+  return [...Map.groupBy(stored, (outcome) => outcome.channelId)]
+    .map(([channelId, rows]) => ({
+      channelId,
+      messages: rows.flatMap((row) => row.message ?? []),
+      audience: rows.at(-1)?.audience ?? [],
+    }))
+    .filter((run) => run.messages.length > 0);
 }
 
 async function originalOf(parts: Parts, { userId, channelId }: Submission, outcome?: Outcome): Promise<Message> {

@@ -3,6 +3,8 @@ import { accepts } from "hono/accepts";
 
 /** What fits in one packet gains nothing. */
 const SMALLEST_BYTES = 1400;
+/** Past the longest page, an answer is mostly the random ids of large teams: slow to compress, for little gain. */
+const LARGEST_BYTES = 100_000;
 const FILE_HEADERS = ["content-disposition", "content-encoding"];
 const codings = { header: "Accept-Encoding" as const, supports: ["gzip"], default: "identity" };
 
@@ -19,8 +21,8 @@ export const compressJson: MiddlewareHandler = async (c, next) => {
   if (FILE_HEADERS.some((name) => plain.headers.has(name))) return;
   if (!c.req.header("authorization") || accepts(c, codings) !== "gzip") return;
   const body = await plain.bytes();
-  const isLarge = body.length >= SMALLEST_BYTES;
-  if (isLarge) plain.headers.set("content-encoding", "gzip");
+  const isWorthIt = body.length >= SMALLEST_BYTES && body.length <= LARGEST_BYTES;
+  if (isWorthIt) plain.headers.set("content-encoding", "gzip");
   c.res = undefined;
-  c.res = new Response(isLarge ? Bun.gzipSync(body, { level: 1 }) : body, plain);
+  c.res = new Response(isWorthIt ? Bun.gzipSync(body, { level: 1 }) : body, plain);
 };
