@@ -34,6 +34,8 @@ const scrolling: CSSProperties = {
   willChange: "scroll-position",
 };
 const column: CSSProperties = { display: "flex", flexDirection: "column" };
+/** A row that only moves is not painted again. The margin leaves room for a focus ring. */
+const apart: CSSProperties = { ...column, contain: "content", overflowClipMargin: "4px" };
 const Gap = ({ height }: { height: number }): ReactElement => <div style={{ height, overflowAnchor: "none" }} />;
 
 interface CellProps<Item> extends Pick<ListProps<Item>, "renderItem"> {
@@ -45,7 +47,7 @@ interface CellProps<Item> extends Pick<ListProps<Item>, "renderItem"> {
 function PlainCell<Item>({ item, index, renderItem, heights }: CellProps<Item>): ReactElement {
   const watch = useCallback((cell: HTMLDivElement) => heights.watch(cell, item), [heights, item]);
   return (
-    <div ref={watch} style={column}>
+    <div ref={watch} style={apart}>
       {renderItem({ item, index })}
     </div>
   );

@@ -66,7 +66,7 @@ function keepFocus(): void {
   });
   new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    if (isLost()) frame = requestAnimationFrame(recover);
+    if (isLost()) frame = requestAnimationFrame(() => setTimeout(recover));
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ["aria-hidden", "disabled"] });
 }
 

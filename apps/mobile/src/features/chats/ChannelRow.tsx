@@ -50,6 +50,8 @@ export function ChannelRow({ channel }: { channel: Channel }): ReactElement {
           </Stack>
         )
       }
+      // In a browser the chat is built while the finger is still down.
+      onPointerDown={() => navigation.preload("Conversation", { companyId, channelId })}
       onPress={() => navigation.navigate("Conversation", { companyId, channelId })}
     />
   );

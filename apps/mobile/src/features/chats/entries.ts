@@ -27,8 +27,11 @@ export type Lead = "day" | "heading" | "none";
 export function leadOf(entries: Entry[], index: number): Lead {
   const entry = entries[index];
   const previous = entries[index - 1];
-  if (!entry || !previous || !isSameDay(entry.sentAt, previous.sentAt)) return "day";
-  const soonAfter = Date.parse(entry.sentAt) - Date.parse(previous.sentAt) < RUN_MS;
+  if (!entry || !previous) return "day";
+  const at = Date.parse(entry.sentAt);
+  const before = Date.parse(previous.sentAt);
+  if (!isSameDay(at, before)) return "day";
+  const soonAfter = at - before < RUN_MS;
   return soonAfter && entry.senderCardId === previous.senderCardId ? "none" : "heading";
 }
 
