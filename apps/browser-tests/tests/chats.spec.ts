@@ -212,6 +212,8 @@ test("by touch and keyboard: the team filter, sending, copying, and Start now wi
   const permissions = ["clipboard-read", "clipboard-write"];
   const page = await openApp(ann, `c/${host.id}/chats`, { hasTouch: true, permissions });
   await expect(button(page, /^Suppliers/)).toBeVisible();
+  // A touch that turns into a scroll leaves that chat built but unseen. Another must still open as itself.
+  await button(page, /^Suppliers/).dispatchEvent("pointerdown");
   await page.getByRole("radio", { name: "Press" }).tap();
   await expect(button(page, /^Suppliers/)).toBeHidden();
   await expect(button(page, /^Press/)).toBeVisible();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAppNavigation, useOpen } from "../../navigation";
+import { useAppNavigation } from "../../navigation";
 import { useCompanies, useCompany } from "../../session";
 import { radius, space, themedStyles } from "../../theme";
 import { List, ListRow, Text } from "../../ui";
@@ -12,11 +12,10 @@ export function Switcher({ onClose, onEnterCode }: { onClose: () => void; onEnte
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const open = useOpen();
   const currentId = useCompany().id;
   const { shown, filterBox } = useCompanyFilter(useCompanies().data ?? []);
   const choose = (companyId: string): unknown =>
-    companyId === currentId ? onClose() : open({ name: "Workspace", params: { companyId } });
+    companyId === currentId ? onClose() : navigation.replace("Workspace", { companyId });
   return (
     <View
       role="navigation"
