@@ -8,7 +8,10 @@ import { Row, useLargeType } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface RowProps extends Pick<PressableProps, "role" | "aria-label" | "aria-checked" | "disabled" | "onLongPress" | "onPointerDown"> {
+interface RowProps extends Pick<
+  PressableProps,
+  "role" | "aria-label" | "aria-checked" | "disabled" | "onLongPress" | "onPointerDown"
+> {
   title: string;
   subtitle?: ReactNode;
   /** Beside the title, such as a team's capsule. */

@@ -69,9 +69,9 @@ export function Composer({
     void onSend({ text: text.trim(), fileIds })
       .then(clearSent, (error: unknown) => setFailure(messageOf(error)))
       .finally(() => {
- sending.current = false;
- startTransition(() => setBusy(false));
- });
+        sending.current = false;
+        startTransition(() => setBusy(false));
+      });
   }
 
   const platform = composerInput(send);
