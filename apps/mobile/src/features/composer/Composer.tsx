@@ -1,6 +1,6 @@
 import { messageOf } from "@partners/client/errors";
 import { fitsLength, hasVisibleCharacter } from "@partners/contracts/text";
-import { type ReactElement, startTransition, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, TextInput, View } from "react-native";
 import { aroundSend, composerInput } from "../../platform/composer-input";
 import { haptics } from "../../platform/haptics";
@@ -40,7 +40,6 @@ export function Composer({
   const colors = useColors();
   const [draft, edit] = useDraft(target);
   const [busy, setBusy] = useState(false);
-  const sending = useRef(false);
   const [focused, setFocused] = useState(false);
   const [failure, setFailure] = useState<string>();
   const { text, fileIds } = draft;
@@ -60,18 +59,13 @@ export function Composer({
     }));
 
   function send(): void {
-    if (!sendable || sending.current) return;
-    sending.current = true;
-    // A message that is only queued is done before this would show.
-    startTransition(() => setBusy(true));
+    if (!sendable) return;
+    setBusy(true);
     setFailure(undefined);
     haptics.send();
     void onSend({ text: text.trim(), fileIds })
       .then(clearSent, (error: unknown) => setFailure(messageOf(error)))
-      .finally(() => {
-        sending.current = false;
-        startTransition(() => setBusy(false));
-      });
+      .finally(() => setBusy(false));
   }
 
   const platform = composerInput(send);
