@@ -12,7 +12,6 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
@@ -29,16 +28,13 @@ import Image from "lucide-react-native/icons/image";
 import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
-import ListFilter from "lucide-react-native/icons/list-filter";
 import Lock from "lucide-react-native/icons/lock";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import MessageSquare from "lucide-react-native/icons/message-square";
 import Mic from "lucide-react-native/icons/mic";
 import MicOff from "lucide-react-native/icons/mic-off";
-import Minimize2 from "lucide-react-native/icons/minimize-2";
 import Minus from "lucide-react-native/icons/minus";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Paperclip from "lucide-react-native/icons/paperclip";
@@ -56,7 +52,6 @@ import Search from "lucide-react-native/icons/search";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import Server from "lucide-react-native/icons/server";
 import Settings from "lucide-react-native/icons/settings";
-import Shield from "lucide-react-native/icons/shield";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
@@ -92,7 +87,6 @@ export const glyphs = {
   "chevron-down": ChevronDown,
   "chevron-left": ChevronLeft,
   "chevron-right": ChevronRight,
-  "chevron-up": ChevronUp,
   "circle-alert": CircleAlert,
   "circle-check": CircleCheck,
   clock: Clock,
@@ -109,16 +103,13 @@ export const glyphs = {
   info: Info,
   "key-round": KeyRound,
   link: Link,
-  "list-filter": ListFilter,
   lock: Lock,
   "log-out": LogOut,
   mail: Mail,
   "maximize-2": Maximize2,
   "message-circle": MessageCircle,
-  "message-square": MessageSquare,
   mic: Mic,
   "mic-off": MicOff,
-  "minimize-2": Minimize2,
   minus: Minus,
   newspaper: Newspaper,
   paperclip: Paperclip,
@@ -136,7 +127,6 @@ export const glyphs = {
   "send-horizontal": SendHorizontal,
   server: Server,
   settings: Settings,
-  shield: Shield,
   smartphone: Smartphone,
   square: Square,
   "square-check": SquareCheck,
