@@ -102,7 +102,7 @@ test("text follows the browser's font size, and long names push no control off a
     [`i/${code}`, "Decline", "Decline invitation"],
     [`${company}/card`, null, "Send link"],
     [`${company}/meetings`, null, "Schedule"],
-    [`${company}/chats/${channel.id}`, null, "Message actions"],
+    [`${company}/chats/${channel.id}`, null, "Send"],
     ["account/addresses", /Not verified/, "Send a verification link"],
   ]) {
     await page.goto(`/app/${path}`);

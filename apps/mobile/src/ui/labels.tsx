@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
+import { drawnText } from "../platform/drawn-text";
 import { radius, size, space, themedStyles, useColors } from "../theme";
 import { tones } from "./Banner";
 import { formatCount } from "./format";
@@ -7,15 +8,27 @@ import { Icon, type IconName } from "./Icon";
 import { Row } from "./layout";
 import { Text } from "./Text";
 
+interface BadgeProps {
+  count: number;
+  quiet?: boolean;
+  /** For a control whose own label gives the count. */
+  drawn?: boolean;
+}
+
 /** An unread count. Nothing shows for zero. */
-export function Badge({ count, quiet }: { count: number; quiet?: boolean }): ReactElement | null {
+export function Badge({ count, quiet, drawn }: BadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count <= 0) return null;
+  const shown = formatCount(count);
   return (
     <View role="img" aria-label={`${count} unread`} style={[styles.badge, quiet && styles.quietBadge]}>
-      <Text variant="meta" bold maxFontSizeMultiplier={1.3} color={quiet ? "secondary" : "onFill"}>
-        {formatCount(count)}
-      </Text>
+      <Text
+        variant="meta"
+        bold
+        maxFontSizeMultiplier={1.3}
+        color={quiet ? "secondary" : "onFill"}
+        {...(drawn ? drawnText(shown) : { children: shown })}
+      />
     </View>
   );
 }
