@@ -104,9 +104,9 @@ class Writer {
 
   async #drain(): Promise<void> {
     while (this.#queue.length > 0) {
-      // Frames that have already reached the machine join this batch.
-      await nextTurn();
       await this.#commit(this.#takeBatch());
+      // Frames that have already reached the machine join the next batch.
+      await nextTurn();
     }
     this.#writing = undefined;
   }

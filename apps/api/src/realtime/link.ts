@@ -7,6 +7,17 @@ export interface Identity {
   sessionId: string;
 }
 
+/** Returns the function that has a link flushed when this turn of the event loop ends. */
+export function flusher(): (link: Link) => void {
+  const due: Link[] = [];
+  function flushAll(): void {
+    for (const link of due.splice(0)) link.flush();
+  }
+  return (link) => {
+    if (due.push(link) === 1) setImmediate(flushAll);
+  };
+}
+
 /** One open socket of a signed-in person. */
 export class Link {
   readonly id: string = newId();
@@ -17,6 +28,7 @@ export class Link {
     private readonly socket: ServerWebSocket<unknown>,
     readonly userId: string,
     readonly sessionId: string,
+    private readonly flushSoon: (link: Link) => void,
   ) {}
 
   send(event: ServerEvent): void {
@@ -25,7 +37,7 @@ export class Link {
 
   /** The frames of one turn of the event loop leave in one write, which costs far more than a frame does. */
   sendFrame(frame: string): void {
-    if (this.#unsent.push(frame) === 1) setImmediate(() => this.flush());
+    if (this.#unsent.push(frame) === 1) this.flushSoon(this);
   }
 
   flush(): void {

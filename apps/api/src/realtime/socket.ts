@@ -3,7 +3,7 @@ import type { WebSocketHandler } from "bun";
 import { tooOften } from "../http/rate-limits";
 import type { Parts } from "../parts";
 import { frameDispatcher, type SocketHandlers } from "./frames";
-import { Link, type Identity } from "./link";
+import { flusher, Link, type Identity } from "./link";
 
 export interface SocketState extends Identity {
   link?: Link;
@@ -27,6 +27,7 @@ function takeAllowance(data: SocketState): boolean {
 
 export function socketHandler(parts: Parts, features: readonly SocketHandlers[]): WebSocketHandler<SocketState> {
   const dispatch = frameDispatcher(parts, features);
+  const flushSoon = flusher();
   const limited = parts.settings.RATE_LIMITS === "on";
   return {
     maxPayloadLength: limits.frameBytes,
@@ -35,7 +36,7 @@ export function socketHandler(parts: Parts, features: readonly SocketHandlers[])
     // Bun pings a quiet socket, and closes it if no pong comes within this time.
     idleTimeout: 40,
     open(socket) {
-      const link = new Link(socket, socket.data.userId, socket.data.sessionId);
+      const link = new Link(socket, socket.data.userId, socket.data.sessionId, flushSoon);
       socket.data.link = link;
       link.send({ type: "ready", now: parts.clock.now().toISOString() });
       parts.hub.add(link);
