@@ -94,3 +94,21 @@ test("a period of the audit log is paged without gaps, also through entries of o
   expect(await own.list(`/host/audit?action=invitation.created&since=${all[0].at}&limit=1`)).toEqual(all);
   expect(await own.list("/host/invitations?q=ägi")).toMatchObject([{ name: "Ägir" }]);
 });
+
+test("a list's kinds are read as people write them, and a plain supplier is asked about", async () => {
+  const own = await createCompany(server, "Kinds");
+  const rows = ["PRESS", "Investors", "news media", "Clients", "Project_partner", "Suppliers"].map((partyKind, n) => ({
+    email: `p${n}@list.example`,
+    teams: ["All"],
+    partyKind,
+  }));
+  const report = await own.post("/host/invitations/import", { rows, inviterName: "Robin", createTeams: true });
+  expect(report.rows.map((row) => row.partyKind ?? row.errors.partyKind)).toEqual([
+    "media",
+    "shareholder",
+    "media",
+    "customer",
+    "project-partner",
+    'Write "upstream supplier" or "downstream supplier"',
+  ]);
+});

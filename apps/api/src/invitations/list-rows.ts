@@ -11,6 +11,23 @@ import { teamNameKey, TeamInput } from "@partners/contracts/teams";
 import { EmailAddress } from "@partners/contracts/text";
 import * as z from "zod";
 
+const KIND_OF_SYNONYM = new Map<string, PartyKind>([
+  ["client", "customer"],
+  ["press", "media"],
+  ["news-media", "media"],
+  ["investor", "shareholder"],
+  ["key-shareholder", "shareholder"],
+]);
+
+function kindOf(label: string): string | undefined {
+  const singular = label
+    .trim()
+    .toLowerCase()
+    .replaceAll(/[\s_-]+/g, "-")
+    .replace(/(?<!s)s$/, "");
+  return KIND_OF_SYNONYM.get(singular) ?? (singular || undefined);
+}
+
 const Cells = z.object({
   email: EmailAddress,
   name: InviteeName.optional(),
@@ -20,14 +37,8 @@ const Cells = z.object({
     .max(invitationLimits.teams, `Give at most ${invitationLimits.teams} teams`),
   partyKind: z
     .string()
-    .transform(
-      (label) =>
-        label
-          .trim()
-          .toLowerCase()
-          .replaceAll(/[\s_-]+/g, "-")
-          .replace(/s$/, "") || undefined,
-    )
+    .transform(kindOf)
+    .refine((kind) => kind !== "supplier", 'Write "upstream supplier" or "downstream supplier"')
     .pipe(PartyKind.optional())
     .optional(),
   note: InvitationNote.optional(),

@@ -60,7 +60,7 @@ async function inviteOne({ api, print }: Connection, email: string | undefined, 
 const problemsOf = ({ errors, message }: ImportedRow): string | undefined =>
   errors
     ? Object.entries(errors)
-        .map(([column, problem]) => `${column}: ${problem}`)
+        .map(([column, problem]) => `${column === "partyKind" ? "kind" : column}: ${problem}`)
         .join("; ")
     : message;
 
