@@ -1,6 +1,6 @@
 import { chatOf, say } from "@partners/testkit/chats";
 import { createCompany, signUp } from "@partners/testkit/people";
-import { button, expect, storedText, test, visibleText } from "../support/fixtures";
+import { button, checkScreen, expect, storedText, test, visibleText } from "../support/fixtures";
 
 /** Two people who share two companies, each with a card that carries the company's name. */
 async function sharedCompanies(server) {
@@ -84,6 +84,7 @@ test("three messages reach B while A is open: B shows 3, also after a restart, a
   await page.goto("/app/");
   await expect(count).toHaveText("3");
   await expect(page.getByLabel("Companies, 3 unread")).toBeVisible();
+  await checkScreen(page, "companies-unread");
   const [newest] = await mei.list(`/channels/${birch.channel.id}/messages`);
   (await mei.connect()).send({ type: "read", channelId: birch.channel.id, seq: newest.seq });
   await expect(count).toHaveCount(0);

@@ -1,10 +1,11 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CompaniesScreen } from "../features/companies/CompaniesScreen";
 import { totalUnread, useCompanies } from "../session";
 import { systemFont, useColors } from "../theme";
-import { formatCount, Icon, type IconName } from "../ui";
+import { Badge, Icon, type IconName } from "../ui";
 import { lazy } from "./route";
 import type { HomeParams } from "./routes";
 
@@ -14,9 +15,21 @@ const Agenda = lazy<object>(async () => (await import("../features/meetings/Agen
 const Settings = lazy<object>(async () => (await import("../features/settings/SettingsScreen")).SettingsScreen);
 export const homeScreens = [Agenda, Settings];
 
-const tab = (label: string, icon: IconName): BottomTabNavigationOptions => ({
-  tabBarAccessibilityLabel: label,
-  tabBarIcon: ({ focused }) => <Icon name={icon} size={22} color={focused ? "accentText" : "muted"} />,
+/** The navigator's own badge would put its number before the tab's name, where voice control reads it. */
+const tab = (label: string, icon: IconName, unread = 0): BottomTabNavigationOptions => ({
+  tabBarAccessibilityLabel: unread > 0 ? `${label}, ${unread} unread` : label,
+  tabBarIcon: ({ focused }) => (
+    <View aria-hidden>
+      <Icon name={icon} size={22} color={focused ? "accentText" : "muted"} />
+      <View style={styles.badge}>
+        <Badge drawn count={unread} />
+      </View>
+    </View>
+  ),
+});
+
+const styles = StyleSheet.create({
+  badge: { position: "absolute", top: -6, left: 14, width: 48, alignItems: "flex-start" },
 });
 
 export function HomeTabs(): ReactElement {
@@ -33,17 +46,9 @@ export function HomeTabs(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 56 + bottom },
         tabBarLabelStyle: { fontFamily: systemFont, fontSize: 12, fontWeight: "600" },
-        tabBarBadgeStyle: { color: colors.onFill, fontSize: 11, fontWeight: "700" },
       }}
     >
-      <Tabs.Screen
-        name="Companies"
-        component={CompaniesScreen}
-        options={{
-          ...tab(unread > 0 ? `Companies, ${unread} unread` : "Companies", "building"),
-          tabBarBadge: unread > 0 ? formatCount(unread) : undefined,
-        }}
-      />
+      <Tabs.Screen name="Companies" component={CompaniesScreen} options={tab("Companies", "building", unread)} />
       <Tabs.Screen name="Agenda" component={Agenda} options={tab("Agenda", "calendar-days")} />
       <Tabs.Screen name="Settings" component={Settings} options={tab("Settings", "settings")} />
     </Tabs.Navigator>

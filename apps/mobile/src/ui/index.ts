@@ -7,17 +7,7 @@ export { DialogsProvider, useDialogs } from "./Dialogs";
 export { ChoiceField, Field } from "./Field";
 export { FLOATING_CLEARANCE, FloatingButton } from "./FloatingButton";
 export { FormError, FormField, refusalAt, useDiscardGuard, useSchemaForm } from "./form";
-export {
-  formatCount,
-  formatDay,
-  formatDayAndTime,
-  formatRecent,
-  formatTime,
-  isolate,
-  joinFacts,
-  matches,
-  plural,
-} from "./format";
+export { formatDay, formatDayAndTime, formatRecent, formatTime, isolate, joinFacts, matches, plural } from "./format";
 export { HeaderBar, HeaderStripContext } from "./Header";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
