@@ -18,6 +18,11 @@ test("phone numbers are stored as E.164, and bad fields are each named", async (
   }
   const { status, body } = await mei.call("PUT", card, { displayName: "\u200b\u3164", email: "abc@", phone: "555" });
   expect([status, Object.keys(body.error.fields).sort()]).toEqual([400, ["displayName", "email", "phone"]]);
+  const short = await mei.call("PUT", card, { displayName: "Mei", phone: "+1 202 555" });
+  expect([body.error.fields.phone, short.body.error.fields.phone]).toEqual([
+    "Enter a phone number with its country code",
+    "This number has too few or too many digits",
+  ]);
 });
 
 test("without an accepted invitation there is no card to save", async () => {

@@ -17,8 +17,8 @@ const PhoneNumber = z
       .replace(/^00/, "+");
     const number = parsePhoneNumberFromString(plain.replace(/^\(\+/, "+("), { extract: false });
     if (number?.isPossible() && !number.ext) return String(number.number);
-    const message = number?.ext ? "Leave out the extension" : "Enter a phone number with its country code";
-    context.addIssue({ code: "custom", message });
+    const flaw = number?.ext ? "Leave out the extension" : "This number has too few or too many digits";
+    context.addIssue({ code: "custom", message: number ? flaw : "Enter a phone number with its country code" });
     return z.NEVER;
   });
 
