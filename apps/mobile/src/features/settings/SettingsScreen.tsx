@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactElement {
           key={id}
           chevron
           title={name}
-          subtitle={muted ? "Muted" : "Notifications on"}
+          subtitle={muted ? "Muted" : undefined}
           leading={<Avatar name={name} url={logoUrl} size={36} />}
           trailing={muted ? <Icon name="bell-off" size={16} /> : null}
           onPress={() => navigation.navigate("CompanySettings", { companyId: id })}
