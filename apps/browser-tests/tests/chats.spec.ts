@@ -164,6 +164,19 @@ test("check 8: a 250 MB file is refused; a failed upload holds up no text, and c
   });
 });
 
+test("a name whose request was lost is asked for again, though other requests succeed", async ({ server, openApp }) => {
+  const { ann, bob, channel } = await teamChat(server);
+  const socket = await bob.connect();
+  await say(socket, channel, "Good morning");
+  await socket.close();
+  const prepare = (context) => context.route(/members\?ids=/, (route) => route.abort());
+  const page = await openApp(ann, pathOf(channel), { prepare });
+  await expect(row(page, "Good morning")).toContainText("Member");
+  await page.waitForResponse(/\/companies\?/);
+  await page.context().unrouteAll();
+  await expect(row(page, "Good morning")).toContainText("Bob Marsh");
+});
+
 test("a long chat opens at its end, pages back without a jump, and follows new messages", async ({
   server,
   openApp,
