@@ -1,5 +1,5 @@
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { openPrivateCluster } from "../apps/api/src/db/private-cluster";
 import type { ProgramName } from "../apps/api/src/system/programs";
@@ -57,7 +57,8 @@ async function runAll(steps: Step[], run: Run): Promise<Outcome[]> {
     return outcome;
   };
   const queue = steps.filter((step) => !step.alone).values();
-  const lanes = Array.from({ length: Math.ceil(availableParallelism() / 2) }, async () => {
+  // Metro and Jest leave one core free, so on two cores each uses only one.
+  const lanes = Array.from({ length: 2 }, async () => {
     for (const step of queue) await start(step);
   });
   await Promise.all(lanes);

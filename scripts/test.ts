@@ -6,12 +6,7 @@ import { runSteps } from "./steps";
 const notForBun = ["apps/mobile/**", "apps/browser-tests/**", "**/*.cluster.test.ts"];
 
 await runSteps([
-  { name: "format", command: () => ["oxfmt", "--check"] },
-  { name: "types", command: () => ["tsc", "-b", "apps/mobile"] },
-  { name: "web", command: () => ["bun", "scripts/build-web.ts"] },
-  { name: "lint", after: "types", command: (args) => ["oxlint", "--type-aware", "--deny-warnings", ...args] },
-  { name: "knip", command: (args) => ["bun", "--bun", "knip", ...args] },
-  { name: "app", cwd: mobileDir, command: (args) => ["jest", ...args] },
+  // First, since it takes as long as the next six together.
   {
     name: "native",
     cwd: mobileDir,
@@ -21,6 +16,12 @@ await runSteps([
       ...(process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : []),
     ],
   },
+  { name: "format", command: () => ["oxfmt", "--check"] },
+  { name: "types", command: () => ["tsc", "-b", "apps/mobile"] },
+  { name: "web", command: () => ["bun", "scripts/build-web.ts"] },
+  { name: "lint", after: "types", command: (args) => ["oxlint", "--type-aware", "--deny-warnings", ...args] },
+  { name: "knip", command: (args) => ["bun", "--bun", "knip", ...args] },
+  { name: "app", cwd: mobileDir, command: (args) => ["jest", ...args] },
   {
     name: "server",
     alone: true,
