@@ -25,6 +25,8 @@ const BARS = { fromStart: 100, fromEnd: 170 };
 /** How far beyond the screen rows exist, and how far it scrolls before they are chosen again. */
 const SPARE = 600;
 const STEP = 150;
+/** Once it is scrolled, the next page is asked for this many rows early. Its arrival then draws nothing. */
+const AHEAD = 40;
 
 const scrolling: CSSProperties = {
   display: "flex",
@@ -76,7 +78,7 @@ export function List<Item>({ ref, data, keyExtractor, renderItem, fromEnd, ...pr
 
   const reachFarEdge = useEffectEvent(() => (fromEnd?.onStartReached ?? props.onEndReached)?.());
   useEffect(() => {
-    if (remaining === 0 && data.length > 0) reachFarEdge();
+    if (remaining <= (offset > 0 ? AHEAD : 0) && data.length > 0) reachFarEdge();
   }, [remaining, data.length, offset]);
 
   const scrollToEnd = (): void => scroller.current?.scrollTo({ top: fromEnd ? 0 : scroller.current.scrollHeight });
