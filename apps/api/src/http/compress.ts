@@ -1,3 +1,5 @@
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import type { MiddlewareHandler } from "hono";
 import { accepts } from "hono/accepts";
 
@@ -5,6 +7,7 @@ import { accepts } from "hono/accepts";
 const SMALLEST_BYTES = 1400;
 /** Past the longest page, an answer is mostly the random ids of large teams: slow to compress, for little gain. */
 const LARGEST_BYTES = 100_000;
+const gzipOffThread = promisify(gzip);
 const FILE_HEADERS = ["content-disposition", "content-encoding"];
 const codings = { header: "Accept-Encoding" as const, supports: ["gzip"], default: "identity" };
 
@@ -24,5 +27,5 @@ export const compressJson: MiddlewareHandler = async (c, next) => {
   const isWorthIt = body.length >= SMALLEST_BYTES && body.length <= LARGEST_BYTES;
   if (isWorthIt) plain.headers.set("content-encoding", "gzip");
   c.res = undefined;
-  c.res = new Response(isWorthIt ? Bun.gzipSync(body, { level: 1 }) : body, plain);
+  c.res = new Response(isWorthIt ? await gzipOffThread(body, { level: 1 }) : body, plain);
 };
