@@ -17,7 +17,10 @@ import { storeStatement, type Stored, type Submission } from "./store";
 import { messageView } from "./views";
 
 const BATCH_SIZE = 256;
-const LANES = 2;
+const LANES = 3;
+/** After a batch this large, the next message is seldom alone, and a short wait saves a commit of its own. */
+const BUSY_BATCH_SIZE = 4;
+const GATHER_MS = 1;
 
 interface Waiting {
   submission: Submission;
@@ -85,6 +88,7 @@ async function originalOf(parts: Parts, { userId, channelId }: Submission, outco
 class Writer {
   readonly #queue: Waiting[] = [];
   readonly #statement: Statement<Stored>;
+  #lastBatchSize: number = 0;
   #writing: Promise<void> | undefined;
 
   constructor(private readonly parts: Parts) {
@@ -103,8 +107,11 @@ class Writer {
   }
 
   async #drain(): Promise<void> {
+    if (this.#lastBatchSize >= BUSY_BATCH_SIZE) await Bun.sleep(GATHER_MS);
     while (this.#queue.length > 0) {
-      await this.#commit(this.#takeBatch());
+      const batch = this.#takeBatch();
+      this.#lastBatchSize = batch.length;
+      await this.#commit(batch);
       // Frames that have already reached the machine join the next batch.
       await nextTurn();
     }
